@@ -1,0 +1,65 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+
+// Libraries that draw or navigate. Any other package is a device service, and belongs in src/platform.
+const UI_LIBRARIES = [
+  'react',
+  'react-native',
+  'react-native-(gesture-handler|safe-area-context|zoom-toolkit)',
+  '@react-navigation/.*',
+  '@react-native-vector-icons/.*',
+  '@shopify/flash-list',
+];
+
+const NO_DEVICE = {
+  patterns: [
+    { regex: `^(?!\\.|(${UI_LIBRARIES.join('|')})$)`, message: 'Only src/platform imports a device service.' },
+  ],
+  paths: [
+    {
+      name: 'react-native',
+      importNames: ['Alert', 'AppState', 'BackHandler', 'Linking', 'NativeModules', 'Platform', 'Share'],
+      message: 'A screen never asks which platform it is on, and reaches the device through src/platform.',
+    },
+  ],
+};
+
+/** Imports run one way: pages, then components, then vault and platform. */
+const layer = (files, regex, message, { patterns = [], paths = [] } = {}) => ({
+  files,
+  rules: { 'no-restricted-imports': ['error', { paths, patterns: [{ regex, message }, ...patterns] }] },
+});
+
+const readOnly = (names) => Object.fromEntries(names.map((name) => [name, 'readonly']));
+
+export default [
+  { ignores: ['dist', 'ios', 'android', '.expo'] },
+  js.configs.recommended,
+  {
+    languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
+    plugins: { 'react-hooks': reactHooks },
+    rules: {
+      eqeqeq: 'error',
+      'prefer-const': 'error',
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
+    // What Hermes, browsers and Node all have.
+    files: ['src/**'],
+    languageOptions: { globals: readOnly(['AbortController', 'TextDecoder', 'TextEncoder', 'URL', 'atob', 'btoa']) },
+  },
+  {
+    files: ['src/{components,pages,platform}/**'],
+    languageOptions: { globals: readOnly(['clearTimeout', 'performance', 'setTimeout']) },
+  },
+  { files: ['src/platform/*.web.js', 'web/**'], languageOptions: { globals: globals.browser } },
+  { files: ['*.config.*', '{bin,scripts,bench,test}/**'], languageOptions: { globals: globals.node } },
+  { files: ['{scripts,bench,test}/**'], languageOptions: { globals: { ...globals.browser, ...globals.jest } } },
+  layer(['src/vault/**'], '^(?!\\./)', 'The vault imports only itself: it is handed its adapters.'),
+  layer(['src/platform/**'], '^\\.\\./(?!vault/)', 'An adapter imports no screen or component.'),
+  layer(['src/components/**'], '/(pages/|App$)|\\.web$', 'A component imports no page and no browser half.', NO_DEVICE),
+  layer(['src/pages/**'], '^\\.\\./\\w+Page/|/App$|\\.web$', 'What two pages share goes in src/components.', NO_DEVICE),
+];
