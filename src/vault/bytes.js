@@ -1,0 +1,45 @@
+/** @import { Bytes } from './types' */
+
+const encoder = new TextEncoder();
+const decoder = new TextDecoder();
+
+export const NO_BYTES = new Uint8Array(0);
+
+/** @param {string} text */
+export const utf8 = (text) => encoder.encode(text);
+
+/** @param {unknown} value */
+export const toJson = (value) => utf8(JSON.stringify(value));
+
+/**
+ * @param {Bytes | null | undefined} bytes
+ * @returns {any} Undefined if the bytes are missing or not JSON.
+ */
+export function fromJson(bytes) {
+  try {
+    return JSON.parse(decoder.decode(bytes ?? NO_BYTES));
+  } catch {
+    return undefined;
+  }
+}
+
+/** @param {Bytes} bytes A key or a salt: this is too slow for content. */
+export const toBase64 = (bytes) => btoa(String.fromCharCode(...bytes));
+
+/** @param {string} text */
+export const fromBase64 = (text) => Uint8Array.from(atob(text), (character) => character.charCodeAt(0));
+
+/**
+ * @param {Bytes[]} parts
+ * @param {Bytes} [room] Used in place of a new buffer if it is large enough.
+ */
+export function concat(parts, room) {
+  const length = parts.reduce((sum, part) => sum + part.length, 0);
+  const whole = room && room.length >= length ? room.subarray(0, length) : new Uint8Array(length);
+  let offset = 0;
+  for (const part of parts) {
+    whole.set(part, offset);
+    offset += part.length;
+  }
+  return whole;
+}

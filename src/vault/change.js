@@ -1,0 +1,120 @@
+/** @import { Bytes, FileEntry } from './types' */
+/** @import { BlobState } from './blobRows' */
+/** @import { Store } from './store' */
+/** @import { FolderRow } from './tree' */
+import { blobNameOf, blobRow, blobsOf } from './blobRows';
+import { NO_BYTES, toJson } from './bytes';
+import { Draft, Listing, listingPrefix } from './listing';
+import { newKey } from './sealing';
+import { FOLDER_PREFIX, Tree } from './tree';
+import { TRIES_PREFIX } from './tries';
+
+/** One transaction on the folder tree. Build and commit it inside the store's queue. */
+export class Change {
+  /** @param {Store} store */
+  constructor(store) {
+    this.store = store;
+    /** @type {Map<string, Bytes | null>} */
+    this.writes = new Map();
+    /** @type {Map<string, Draft>} */
+    this.drafts = new Map();
+    /** @type {Map<string, FolderRow | null>} */
+    this.rows = new Map();
+  }
+
+  /** @param {Listing} listing */
+  edit(listing) {
+    const draft = this.drafts.get(listing.id) ?? new Draft(listing);
+    this.drafts.set(listing.id, draft);
+    return draft;
+  }
+
+  /**
+   * Starts an empty listing under a new key. The caller adds the folder's entry to its parent.
+   *
+   * @param {string} id
+   * @param {string | null} parent
+   */
+  createFolder(id, parent) {
+    this.updateRow(id, { parent });
+    return this.edit(new Listing(id, newKey(this.store.crypto)));
+  }
+
+  /**
+   * @param {string} id
+   * @param {Partial<FolderRow>} fields
+   */
+  updateRow(id, fields) {
+    const row = this.rows.get(id) ?? this.store.tree.rows.get(id);
+    const counted = 'files' in fields && { lost: undefined };
+    this.rows.set(id, { parent: null, files: 0, bytes: 0, ...row, ...fields, ...counted });
+  }
+
+  /**
+   * @param {string[]} names
+   * @param {[BlobState, string]} from State and folder.
+   * @param {[BlobState, string]} to
+   */
+  moveBlobs(names, from, to) {
+    for (const name of names) {
+      this.writes.set(blobRow(...from, name), null);
+      this.writes.set(blobRow(...to, name), NO_BYTES);
+    }
+  }
+
+  /**
+   * @param {Draft} draft
+   * @param {FileEntry} entry Its blobs are written and flushed.
+   * @param {string} pendingIn The folder named in their pending rows.
+   */
+  addFile(draft, entry, pendingIn) {
+    draft.add(entry);
+    this.moveBlobs(blobsOf(entry), ['pending', pendingIn], ['live', draft.base.id]);
+  }
+
+  /**
+   * Deletes one folder's records by their clear keys, which works for a damaged folder too.
+   *
+   * @param {string} id
+   */
+  async dropFolder(id) {
+    const { records } = this.store;
+    for (const key of await records.keys(listingPrefix(id))) this.writes.set(key, null);
+    this.moveBlobs((await records.keys(blobRow('live', id))).map(blobNameOf), ['live', id], ['dead', id]);
+    this.writes.set(TRIES_PREFIX + id, null);
+    this.rows.set(id, null);
+  }
+
+  /** @param {{ urgent?: boolean }} [options] An urgent change may use up the reserve. */
+  async commit({ urgent = false } = {}) {
+    const { store, writes } = this;
+    const listings = [];
+    for (const draft of this.drafts.values()) {
+      const listing = await draft.seal(store.crypto, writes);
+      const bytes = listing.entries.reduce((sum, entry) => sum + (entry.kind === 'file' ? entry.size : 0), 0);
+      this.updateRow(listing.id, { files: listing.entries.length - listing.folders.length, bytes });
+      listings.push(listing);
+    }
+    for (const [id, row] of this.rows) writes.set(FOLDER_PREFIX + id, row && !row.lost ? toJson(row) : null);
+
+    try {
+      await (urgent ? store.commitUrgently(writes) : store.records.commit(writes));
+    } catch (error) {
+      // It may have taken effect all the same, so nothing in memory can be trusted.
+      store.session?.listings.clear();
+      store.tree = new Tree(await store.records.scan(FOLDER_PREFIX));
+      store.changed();
+      throw error;
+    }
+
+    for (const [id, row] of this.rows) {
+      store.tree.set(id, row);
+      if (!row) store.session?.forget(id);
+    }
+    for (const listing of listings) {
+      store.session?.update(listing);
+      for (const hold of store.holds) if (hold.id === listing.id) hold.key = listing.key;
+    }
+    store.changed();
+  }
+}

@@ -1,0 +1,81 @@
+import { ignore } from './errors';
+
+/** Returns a function that runs its tasks one at a time, in the order given. */
+export function createQueue() {
+  /** @type {Promise<unknown>} */
+  let tail = Promise.resolve();
+  /**
+   * @template T
+   * @param {() => T | Promise<T>} task
+   * @returns {Promise<T>}
+   */
+  return (task) => {
+    const result = tail.then(task);
+    tail = result.then(ignore, ignore);
+    return result;
+  };
+}
+
+/**
+ * Runs `task` for every value, `width` at a time. After a failure it starts no more, and rejects only once
+ * the running ones have ended, so the caller can clean up behind them.
+ *
+ * @template T
+ * @param {T[]} values
+ * @param {number} width
+ * @param {(value: T) => Promise<unknown>} task
+ */
+export async function forEachLimited(values, width, task) {
+  let next = 0;
+  /** @type {unknown[]} */
+  const errors = [];
+  async function lane() {
+    while (next < values.length && !errors.length) {
+      await task(values[next++]).catch((error) => errors.push(error));
+    }
+  }
+  await Promise.all(Array.from({ length: width }, lane));
+  if (errors.length) throw errors[0];
+}
+
+/**
+ * Maps a stream in order, with up to `width` calls under way.
+ *
+ * @template T, R
+ * @param {AsyncIterable<T>} values
+ * @param {number} width
+ * @param {(value: T) => Promise<R>} map
+ * @returns {AsyncGenerator<R>}
+ */
+export async function* mapAhead(values, width, map) {
+  /** @type {Promise<R>[]} */
+  const running = [];
+  for await (const value of values) {
+    const result = map(value);
+    result.catch(ignore);
+    running.push(result);
+    if (running.length >= width) yield await running.splice(0, 1)[0];
+  }
+  for (const result of running) yield await result;
+}
+
+/**
+ * Runs `task` with a signal that aborts when any of `signals` does.
+ *
+ * @template T
+ * @param {(AbortSignal | undefined)[]} signals
+ * @param {(signal: AbortSignal) => Promise<T>} task
+ */
+export async function withAnySignal(signals, task) {
+  const controller = new AbortController();
+  const abort = () => controller.abort();
+  for (const signal of signals) {
+    if (signal?.aborted) abort();
+    signal?.addEventListener('abort', abort);
+  }
+  try {
+    return await task(controller.signal);
+  } finally {
+    for (const signal of signals) signal?.removeEventListener('abort', abort);
+  }
+}

@@ -1,0 +1,110 @@
+/** @import { FileEntry, ItemRef, JobOptions } from './types' */
+/** @import { Draft } from './listing' */
+/** @import { Node } from './selection' */
+/** @import { Store } from './store' */
+import { blobsOf, newBlob, withPendingBlobs } from './blobRows';
+import { Change } from './change';
+import { forEachLimited, withAnySignal } from './concurrency';
+import { hasCode, throwIfCancelled, toVaultError, VaultError } from './errors';
+import { FILES_AT_ONCE } from './importFiles';
+import { trackProgress } from './progress';
+import { filesIn, flatten, readSelection, totalSize } from './selection';
+import { checkSpace } from './store';
+
+/**
+ * @param {Node[]} nodes
+ * @returns {number} The levels of folders among them.
+ */
+const heightOf = (nodes) =>
+  nodes.reduce((most, node) => (node.entry.kind === 'file' ? most : Math.max(most, 1 + heightOf(node.children))), 0);
+
+/**
+ * Encrypts a file's blobs again for its twin. A damaged thumbnail is left behind.
+ *
+ * @param {Store} store
+ * @param {FileEntry} file
+ * @param {FileEntry} twin
+ * @param {{ signal: AbortSignal, onBytes: (bytes: number) => void }} options
+ */
+async function copyBlobs({ files }, file, twin, options) {
+  try {
+    await files.transfer({ ...file.content, size: file.size }, twin.content, options);
+  } catch (error) {
+    const { code, details } = toVaultError(error);
+    throw new VaultError(code, { ...details, name: file.name });
+  }
+  if (!file.thumbnail || !twin.thumbnail) return;
+  await files.transfer(file.thumbnail, twin.thumbnail).catch((error) => {
+    if (!hasCode(error, 'file-damaged')) throw error;
+    twin.thumbnail = undefined;
+  });
+}
+
+/**
+ * Copies a selection, all or nothing. The copy has new ids, keys and blobs, and the same passwords.
+ *
+ * @param {Store} store
+ * @param {ItemRef[]} refs
+ * @param {string} folderId
+ * @param {JobOptions} [options]
+ */
+export async function copy(store, refs, folderId, { signal, onProgress } = {}) {
+  const { crypto } = store;
+  const { nodes, hold, ending } = await store.run(async (session) => {
+    const nodes = await readSelection(session, refs);
+    const damaged = flatten(nodes).find((node) => node.damaged);
+    if (damaged) throw new VaultError('folder-damaged', { name: damaged.entry.name });
+    store.tree.checkPlacement(
+      nodes.map(({ entry }) => entry.id),
+      folderId,
+    );
+    checkSpace(totalSize(filesIn(nodes)), await store.files.freeSpace());
+    return { nodes, hold: store.hold(await session.listing(folderId)), ending: session.ending.signal };
+  });
+
+  const createdAt = store.clock.now();
+  const files = filesIn(nodes);
+  /** @type {Map<FileEntry, FileEntry>} */
+  const twins = new Map();
+  for (const file of files) {
+    const thumbnail = file.thumbnail && newBlob(crypto);
+    twins.set(file, { ...file, id: crypto.randomId(), createdAt, content: newBlob(crypto), thumbnail });
+  }
+
+  /** @type {(change: Change, draft: Draft, level: Node[]) => Promise<void>} */
+  const addTwins = async (change, draft, level) => {
+    for (const { entry, children, password } of level) {
+      if (entry.kind === 'file') {
+        change.addFile(draft, /** @type {FileEntry} */ (twins.get(entry)), folderId);
+        continue;
+      }
+      const id = crypto.randomId();
+      const inner = change.createFolder(id, draft.base.id);
+      const guard = password ? { lock: await store.device.wrapper.wrap(id, inner.key, password) } : { key: inner.key };
+      draft.add({ ...entry, id, createdAt, ...guard });
+      await addTwins(change, inner, children);
+    }
+  };
+
+  const track = trackProgress(files, onProgress);
+  try {
+    await withAnySignal([signal, ending], (stop) =>
+      withPendingBlobs(store, folderId, [...twins.values()].flatMap(blobsOf), async () => {
+        await forEachLimited([...twins], FILES_AT_ONCE, ([file, twin]) =>
+          track(file.size, (onBytes) => copyBlobs(store, file, twin, { signal: stop, onBytes })),
+        );
+        await store.files.flush();
+        await store.queue(async () => {
+          throwIfCancelled(stop);
+          const change = new Change(store);
+          const draft = change.edit(await store.heldListing(hold));
+          store.tree.checkDepth(folderId, heightOf(nodes));
+          await addTwins(change, draft, nodes);
+          await change.commit();
+        });
+      }),
+    );
+  } finally {
+    store.holds.delete(hold);
+  }
+}

@@ -1,0 +1,86 @@
+/** @import { Adapters } from './types' */
+import { lock, setPassKey, unlock } from './appLock';
+import { createAutoLock } from './autoLock';
+import { folderTree, list, listAll, overview } from './browse';
+import { copy } from './copy';
+import { ignore, toVaultError } from './errors';
+import { exportItems } from './exportItems';
+import { openFolder, resetPrivatePassword, setFolderPassword, visit } from './folderLocks';
+import { setUp, start, updateSettings } from './header';
+import { forgetImport, importFiles } from './importFiles';
+import { checkMovable, createFolder, move, remove, rename } from './organise';
+import { readFile, readThumbnail } from './reading';
+import { survey } from './selection';
+import { Store } from './store';
+
+/** @typedef {ReturnType<typeof createVault>} Vault */
+
+/**
+ * The vault's whole interface. Every promise it returns rejects with a `VaultError`.
+ *
+ * @param {Adapters} adapters
+ */
+export function createVault(adapters) {
+  const store = new Store(adapters);
+
+  /**
+   * @template {unknown[]} A
+   * @template R
+   * @param {(store: Store, ...args: A) => Promise<R>} operation
+   * @returns {(...args: A) => Promise<R>}
+   */
+  const offer =
+    (operation) =>
+    (...args) =>
+      operation(store, ...args).catch((error) => Promise.reject(toVaultError(error)));
+
+  return {
+    getStatus: () => store.status,
+    /** @param {() => void} listener */
+    subscribe(listener) {
+      store.listeners.add(listener);
+      return () => void store.listeners.delete(listener);
+    },
+    /** Resolves once the clean-up that is under way has ended. */
+    settled: () => store.chores(ignore),
+
+    start: offer(start),
+    setUp: offer(setUp),
+    updateSettings: offer(updateSettings),
+
+    unlock: offer(unlock),
+    lock: () => lock(store),
+    setPassKey: offer(setPassKey),
+    /** @param {string} id A locked folder's id, or the root's for the pass key. */
+    waitLeft: (id) => store.tries.waitLeft(id),
+    autoLock: createAutoLock(
+      adapters.clock,
+      () => store.status.settings.autoLockSeconds * 1000,
+      () => lock(store),
+    ),
+
+    openFolder: offer(openFolder),
+    visit: offer(visit),
+    setFolderPassword: offer(setFolderPassword),
+    resetPrivatePassword: offer(resetPrivatePassword),
+
+    list: offer(list),
+    listAll: offer(listAll),
+    folderTree: offer(folderTree),
+    overview: offer(overview),
+    survey: offer(survey),
+
+    createFolder: offer(createFolder),
+    checkMovable: offer(checkMovable),
+    rename: offer(rename),
+    move: offer(move),
+    copy: offer(copy),
+    remove: offer(remove),
+
+    importFiles: offer(importFiles),
+    forgetImport: offer(forgetImport),
+    readFile: offer(readFile),
+    readThumbnail: offer(readThumbnail),
+    exportItems: offer(exportItems),
+  };
+}

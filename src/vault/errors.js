@@ -1,0 +1,53 @@
+/**
+ * @typedef {'cancelled' | 'app-locked' | 'folder-locked' | 'private-unset' | 'private-fixed'
+ *   | 'private-not-empty' | 'wrong-pass-key' | 'wrong-password' | 'locked-out' | 'pass-key-form'
+ *   | 'password-empty' | 'hint-too-long' | 'hint-reveals-key' | 'name-empty' | 'name-too-long'
+ *   | 'name-separator' | 'name-control' | 'name-taken' | 'too-deep' | 'cycle' | 'gone' | 'no-space'
+ *   | 'size-changed' | 'source-unreadable' | 'file-damaged' | 'folder-damaged' | 'vault-damaged'
+ *   | 'newer-format' | 'secret-missing' | 'secret-wrong' | 'secret-unreadable' | 'permission-denied'
+ *   | 'other-tab' | 'no-folder-picker' | 'device'} ErrorCode
+ * @typedef {{ id?: string, name?: string, missingBytes?: number, reason?: string }} ErrorDetails
+ */
+
+/** A failure with a stable code. Screens choose the words. */
+export class VaultError extends Error {
+  /**
+   * @param {ErrorCode} code
+   * @param {ErrorDetails} [details]
+   */
+  constructor(code, details = {}) {
+    super(details.reason ? `${code}: ${details.reason}` : code);
+    this.code = code;
+    this.details = details;
+  }
+}
+
+/**
+ * @param {unknown} error
+ * @param {...ErrorCode} codes
+ * @returns {error is VaultError}
+ */
+export const hasCode = (error, ...codes) => error instanceof VaultError && codes.includes(error.code);
+
+// How POSIX, Foundation, SQLite and browsers word a full disk.
+const FULL_DISK = /ENOSPC|no space left|enough space|out of space|disk is full|QuotaExceeded/i;
+
+/**
+ * Gives a code to whatever an adapter threw.
+ *
+ * @param {unknown} error
+ * @param {ErrorCode} [code]
+ */
+export function toVaultError(error, code = 'device') {
+  if (error instanceof VaultError) return error;
+  const { name, message = String(error) } = /** @type {Partial<Error>} */ (Object(error));
+  return new VaultError(FULL_DISK.test(`${name} ${message}`) ? 'no-space' : code, { reason: message });
+}
+
+/** @param {{ aborted: boolean }} [signal] */
+export function throwIfCancelled(signal) {
+  if (signal?.aborted) throw new VaultError('cancelled');
+}
+
+/** For a promise whose failure changes nothing, or is met again where it matters. */
+export const ignore = () => {};

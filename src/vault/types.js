@@ -1,0 +1,154 @@
+/**
+ * The shapes that the vault stores, shows, and expects of its adapters. `docs/storage-format.md` gives the
+ * stored ones byte for byte.
+ *
+ * @typedef {Uint8Array<ArrayBuffer>} Bytes
+ */
+
+/**
+ * Stored shapes. Keys and salts are base64.
+ *
+ * @typedef {{ blob: string, key: string }} BlobRef
+ * @typedef {{ salt: string, iterations: number, wrapped: string }} Lock
+ * @typedef {{ id: string, name: string, createdAt: number, modifiedAt: number }} EntryBase
+ * @typedef {EntryBase & { kind: 'file', type: string, size: number, content: BlobRef, thumbnail?: BlobRef }} FileEntry
+ * @typedef {EntryBase & { kind: 'folder', key?: string, lock?: Lock }} FolderEntry
+ * @typedef {FileEntry | FolderEntry} Entry
+ * @typedef {'name' | 'size' | 'date' | 'type'} SortField
+ * @typedef {{ autoLockSeconds: number, sort: SortField, ascending: boolean, view: 'list' | 'grid' }} Settings
+ */
+
+/**
+ * @typedef {{ id: string, parentId: string }} ItemRef
+ * @typedef {{ id: string, name: string }} Crumb
+ * @typedef {'image' | 'video' | 'audio' | 'pdf' | 'document' | 'other'} FileKind
+ */
+
+/**
+ * A file or folder as screens see it. It holds no key.
+ *
+ * @typedef {object} Item
+ * @property {string} id
+ * @property {string} parentId
+ * @property {FileKind | 'folder'} kind
+ * @property {string} name
+ * @property {string} extension Lower case, without the dot.
+ * @property {string} type A file's media type.
+ * @property {number} size A file's bytes; 0 for a folder.
+ * @property {number | null} fileCount A folder's files at every depth; null for a file or a lost count.
+ * @property {'none' | 'locked' | 'unset'} lock `unset` is Private before its first password.
+ * @property {boolean} hasThumbnail
+ * @property {number} createdAt
+ * @property {number} modifiedAt
+ * @property {string} searchKey
+ * @property {string} sortKey
+ */
+
+/**
+ * @typedef {{ files: number, totalFiles: number, bytes: number, totalBytes: number }} Progress
+ * @typedef {{ signal?: AbortSignal, onProgress?: (progress: Progress) => void }} JobOptions
+ * @typedef {{ name: string, error: import('./errors').VaultError }} Failure
+ */
+
+/**
+ * A place for plaintext outside the vault. Only the platform that made one knows what is in it.
+ *
+ * @typedef {unknown} PlainFile
+ */
+
+/**
+ * A file offered for import.
+ *
+ * @typedef {object} Source
+ * @property {string} name
+ * @property {number | null} size
+ * @property {string | null} type
+ * @property {number | null} modifiedAt
+ * @property {() => Promise<PlainFile>} open
+ * @property {() => void} [release] Wipes the picker's copy. Never throws.
+ */
+
+/**
+ * Decrypts one file into `target` and resolves with what the platform's sink gave back.
+ *
+ * @typedef {(target: PlainFile) => Promise<unknown>} Fill
+ */
+
+/**
+ * A folder outside the vault that Save a copy writes to.
+ *
+ * @typedef {object} Destination
+ * @property {() => Promise<string[]>} names What it already holds.
+ * @property {(name: string) => Promise<Destination>} makeFolder
+ * @property {(file: { name: string, size: number, type: string }, fill: Fill) => Promise<void>} writeFile
+ *   Rejects before it calls `fill` if the name is refused, and leaves no file if `fill` rejects.
+ */
+
+/**
+ * @typedef {(BlobRef | { file: PlainFile } | { bytes: Bytes }) & { size?: number | null }} TransferFrom
+ * @typedef {BlobRef | { file: PlainFile } | { memory: true }} TransferTo
+ * @typedef {{ signal?: { aborted: boolean }, onBytes?: (bytes: number) => void }} TransferOptions
+ * @typedef {{ size: number, output: unknown }} TransferResult
+ */
+
+/**
+ * @typedef {object} Files
+ * @property {(from: TransferFrom, to: TransferTo, options?: TransferOptions & { signal?: AbortSignal }) => Promise<TransferResult>} transfer
+ * @property {(file: PlainFile, kind: 'image' | 'video') => Promise<Bytes>} makeThumbnail
+ * @property {(names: string[]) => Promise<void>} remove Passes over blobs that do not exist.
+ * @property {() => Promise<void>} flush Makes earlier creations and removals durable.
+ * @property {() => Promise<boolean>} isEmpty
+ * @property {() => Promise<number>} freeSpace
+ * @property {(size: number) => Promise<void>} setReserve Makes the reserve file take up `size` bytes.
+ */
+
+/**
+ * @typedef {object} Records
+ * @property {(prefix: string) => Promise<Map<string, Bytes>>} scan
+ * @property {(prefix: string) => Promise<string[]>} keys
+ * @property {(writes: Map<string, Bytes | null>) => Promise<void>} commit
+ *   Durable and all or nothing. Null deletes.
+ */
+
+/**
+ * HKDF-SHA256 with the device secret as its input.
+ *
+ * @typedef {(salt: Bytes, info: Bytes) => Promise<Bytes>} Derive
+ */
+
+/**
+ * @typedef {object} Secret
+ * @property {() => Promise<Derive>} create Stores a new secret and reads it back.
+ * @property {(isRight: (derive: Derive) => Promise<boolean>) => Promise<Derive>} open
+ *   Rejects with `secret-missing`, `secret-wrong` or `secret-unreadable`.
+ */
+
+/**
+ * AES-256-GCM under one key.
+ *
+ * @typedef {object} Aead
+ * @property {(nonce: Bytes, plain: Bytes, associatedData: Bytes) => Promise<Bytes[]>} seal
+ *   Ciphertext and tag, in one piece or two.
+ * @property {(nonce: Bytes, sealed: Bytes, associatedData: Bytes) => Promise<Bytes | null>} open
+ *   Null if the tag does not match.
+ */
+
+/**
+ * @typedef {object} Crypto
+ * @property {(length: number) => Bytes} randomBytes
+ * @property {() => string} randomId
+ * @property {(input: Bytes, salt: Bytes, info: Bytes) => Promise<Bytes>} hkdf 32 bytes, SHA-256.
+ * @property {(password: Bytes, salt: Bytes, iterations: number) => Promise<Bytes>} pbkdf2 32 bytes, SHA-256.
+ * @property {(key: Bytes) => Promise<Aead>} aead
+ */
+
+/**
+ * @typedef {object} Clock
+ * @property {() => number} now Wall time, which the owner can change.
+ * @property {() => number} ticks Milliseconds that never jump, but may pause while the device sleeps.
+ * @property {(milliseconds: number, callback: () => void) => () => void} after Returns its cancel.
+ */
+
+/** @typedef {{ files: Files, records: Records, secret: Secret, crypto: Crypto, clock: Clock }} Adapters */
+
+export {};
