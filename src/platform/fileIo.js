@@ -1,0 +1,66 @@
+/** @import { Io, Sink } from '../vault/transfer' */
+/** @import { Bytes } from '../vault/types' */
+import { File, FileMode } from 'expo-file-system';
+import { ignore, VaultError } from '../vault/errors';
+import { CHUNK_SIZE } from '../vault/transfer';
+import { fsync, vaultDirectory } from './vaultDirectory';
+
+/** @param {string} name */
+export const blobFile = async (name) => new File((await vaultDirectory()).blobs, name);
+
+/**
+ * Reads one chunk ahead. Each read is a trip to native code, which also lets the screen update.
+ *
+ * @param {File} file
+ * @returns {AsyncGenerator<Bytes>}
+ */
+async function* read(file) {
+  const handle = file.open(FileMode.ReadOnly);
+  let next = handle.readBytes(CHUNK_SIZE);
+  try {
+    for (let chunk = await next; chunk.length; chunk = await next) {
+      next = handle.readBytes(CHUNK_SIZE);
+      next.catch(ignore);
+      yield chunk;
+    }
+  } finally {
+    await next.catch(ignore);
+    handle.close();
+  }
+}
+
+/**
+ * @param {File} file It exists and is empty.
+ * @returns {Sink}
+ */
+function write(file) {
+  const handle = file.open(FileMode.WriteOnly);
+  return { write: (bytes) => handle.writeBytes(bytes), finish: () => handle.close(), abandon: () => handle.close() };
+}
+
+/**
+ * On phones a plain file is its URI.
+ *
+ * @type {Io}
+ */
+export const io = {
+  async *readBlob(name) {
+    const file = await blobFile(name);
+    if (!file.exists) throw new VaultError('file-damaged');
+    yield* read(file);
+  },
+  readFile: (uri) => read(new File(String(uri))),
+  async writeBlob(name) {
+    const file = await blobFile(name);
+    file.create();
+    const sink = write(file);
+    return {
+      ...sink,
+      async finish() {
+        sink.finish();
+        await fsync(file);
+      },
+    };
+  },
+  writeFile: async (uri) => write(new File(String(uri))),
+};

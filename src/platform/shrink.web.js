@@ -1,0 +1,22 @@
+import { THUMBNAIL_QUALITY, THUMBNAIL_SIZE } from './thumbnailSize';
+
+/**
+ * Makes an upright JPEG thumbnail. It runs in a worker.
+ *
+ * @param {Blob | ImageBitmap} picture
+ */
+export async function shrink(picture) {
+  const bitmap = picture instanceof Blob ? await createImageBitmap(picture) : picture;
+  const scale = Math.min(1, THUMBNAIL_SIZE / Math.max(bitmap.width, bitmap.height));
+  const canvas = new OffscreenCanvas(Math.ceil(bitmap.width * scale), Math.ceil(bitmap.height * scale));
+  const context = /** @type {OffscreenCanvasRenderingContext2D} */ (
+    canvas.getContext('2d', { alpha: false, willReadFrequently: true })
+  );
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.imageSmoothingQuality = 'medium';
+  context.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
+  bitmap.close();
+  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: THUMBNAIL_QUALITY });
+  return new Uint8Array(await jpeg.arrayBuffer());
+}
