@@ -1,0 +1,48 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { watchPresence } from '../platform/presence';
+import { Emblem } from './Emblem';
+import { Layer } from './Layer';
+import { useColors } from './theme';
+import { useVault } from './VaultProvider';
+
+/**
+ * Hides the app while it is not in front, and tells the auto-lock when the owner leaves and returns.
+ *
+ * @param {{ children: import('react').ReactNode }} props
+ */
+export function Cover({ children }) {
+  const { autoLock } = useVault();
+  const colors = useColors();
+  const [isCovered, setIsCovered] = useState(false);
+  useEffect(
+    () =>
+      watchPresence((presence) => {
+        if (presence === 'background') autoLock.left();
+        // Before the cover lifts, so that an overdue lock comes first.
+        if (presence === 'active') autoLock.returned();
+        setIsCovered(presence !== 'active');
+      }),
+    [autoLock],
+  );
+
+  return (
+    <>
+      <Layer isBehind={isCovered} style={styles.fill}>
+        {children}
+      </Layer>
+      {isCovered && (
+        <View
+          accessible
+          role="img"
+          aria-label="Vault hidden"
+          style={[StyleSheet.absoluteFill, styles.cover, { backgroundColor: colors.background }]}
+        >
+          <Emblem icon="lock-keyhole" />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, cover: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,0 +1,11 @@
+import { View } from 'react-native';
+
+/**
+ * A view that screen readers and the keyboard cannot reach while something lies over it.
+ *
+ * @param {import('react-native').ViewProps & { isBehind: boolean }} props
+ */
+export function Layer({ isBehind, ...rest }) {
+  // Phones ignore `inert`, and their types do not know it.
+  return <View collapsable={false} aria-hidden={isBehind} {...{ inert: isBehind }} {...rest} />;
+}

@@ -1,0 +1,38 @@
+/** @import { FieldSpec, Values } from '../fields' */
+import { FormFields } from '../FormFields';
+import { useForm } from '../useForm';
+import { useWait } from '../useWait';
+import { Dialog } from './Dialog';
+import { CancelButton, DialogButton } from './DialogButton';
+
+/**
+ * @typedef {object} FormOptions
+ * @property {string} title
+ * @property {string} [message]
+ * @property {FieldSpec[]} fields
+ * @property {string} [guard] The id whose lock-out applies.
+ * @property {(values: Values) => Promise<unknown>} save The dialog stays, with the error, if it rejects.
+ */
+
+/** @param {FormOptions & { onDone: () => void, onCancel: () => void }} props */
+export function FormDialog({ title, message, fields, guard, save, onDone, onCancel }) {
+  const form = useForm(fields, (values) => save(values).then(onDone));
+  const wait = useWait(guard);
+  // A save under way cannot be taken back, so Cancel must not seem to.
+  const cancel = () => form.isBusy || onCancel();
+  return (
+    <Dialog
+      title={title}
+      message={message}
+      onCancel={cancel}
+      buttons={
+        <>
+          <CancelButton onPress={cancel} />
+          <DialogButton label="OK" busy={form.isBusy} disabled={wait !== null} onPress={form.submit} />
+        </>
+      }
+    >
+      <FormFields form={form} wait={wait} autoFocus />
+    </Dialog>
+  );
+}

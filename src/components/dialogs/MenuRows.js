@@ -1,0 +1,32 @@
+/** @import { RowProps } from '../Row' */
+import { StyleSheet, View } from 'react-native';
+import { Row } from '../Row';
+import { useColors, useIsShort } from '../theme';
+
+/**
+ * A sheet's choices: groups divided by a line, or side by side on a phone that lies on its side.
+ *
+ * @param {{ groups: (RowProps | false)[][], onChoose: (row: RowProps) => void }} props
+ */
+export function MenuRows({ groups, onChoose }) {
+  const colors = useColors();
+  const isShort = useIsShort();
+  const filled = groups.map((group) => group.filter((row) => row !== false)).filter((group) => group.length);
+  return (
+    <View style={isShort && styles.columns}>
+      {filled.map((group, index) => (
+        <View key={index} style={isShort ? styles.column : index > 0 && [styles.divided, { borderColor: colors.line }]}>
+          {group.map((row) => (
+            <Row key={row.label} {...row} onPress={() => onChoose(row)} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
+  divided: { borderTopWidth: StyleSheet.hairlineWidth },
+});

@@ -1,0 +1,27 @@
+/** @import { Progress } from '../../vault/types' */
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { JobProgress } from '../JobProgress';
+import { Dialog } from './Dialog';
+import { CancelButton } from './DialogButton';
+
+// Quick work only blocks taps; it does not flash a dialog.
+const SHOW_AFTER = 250;
+
+/** @param {{ title: string, watch: (listener: (progress: Progress) => void) => void, onCancel: () => void }} props */
+export function ProgressDialog({ title, watch, onCancel }) {
+  const [progress, setProgress] = useState(/** @type {Progress | null} */ (null));
+  const [isShown, setIsShown] = useState(false);
+  useEffect(() => {
+    watch(setProgress);
+    const timer = setTimeout(setIsShown, SHOW_AFTER, true);
+    return () => clearTimeout(timer);
+  }, [watch]);
+
+  if (!isShown) return <View style={StyleSheet.absoluteFill} />;
+  return (
+    <Dialog title={title} onCancel={onCancel} buttons={<CancelButton onPress={onCancel} />}>
+      <JobProgress label={title} progress={progress} />
+    </Dialog>
+  );
+}

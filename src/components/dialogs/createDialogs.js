@@ -1,0 +1,104 @@
+/** @import { ReactNode } from 'react' */
+/** @import { JobOptions, Progress } from '../../vault/types' */
+/** @import { RowProps } from '../Row' */
+import { keepAwake } from '../../platform/keepAwake';
+import { ignore, VaultError } from '../../vault/errors';
+import { throttle } from '../throttle';
+import { Dialog } from './Dialog';
+import { CancelButton, DialogButton } from './DialogButton';
+import { FormDialog } from './FormDialog';
+import { MenuRows } from './MenuRows';
+import { ProgressDialog } from './ProgressDialog';
+
+/**
+ * @typedef {ReturnType<typeof createDialogs>} Dialogs
+ * @typedef {{ title: string, message?: string, content?: ReactNode }} Words
+ */
+
+/**
+ * Dialogs as promises. Each rejects with `cancelled` if the owner backs out or the vault locks, so a flow
+ * reads top to bottom and simply stops there.
+ *
+ * @param {(element: ReactNode, onLock: () => void) => () => void} mount Shows a dialog and returns its close.
+ */
+export function createDialogs(mount) {
+  /**
+   * @template [T=void]
+   * @param {(done: (value: T) => void, cancel: () => void) => ReactNode} render
+   * @returns {Promise<T>}
+   */
+  function show(render) {
+    let close = ignore;
+    return new Promise((resolve, reject) => {
+      const cancel = () => reject(new VaultError('cancelled'));
+      close = mount(render(resolve, cancel), cancel);
+    }).finally(() => close());
+  }
+
+  return {
+    /** @param {Words} words */
+    tell: ({ content, ...words }) =>
+      show((done) => (
+        <Dialog {...words} onCancel={done} buttons={<DialogButton label="OK" onPress={done} />}>
+          {content}
+        </Dialog>
+      )),
+
+    /** @param {Words & { action: string, destructive?: boolean }} options */
+    confirm: ({ content, action, destructive, ...words }) =>
+      show((done, cancel) => (
+        <Dialog
+          {...words}
+          onCancel={cancel}
+          buttons={
+            <>
+              <CancelButton onPress={cancel} />
+              <DialogButton label={action} look={destructive ? 'danger' : 'primary'} onPress={done} />
+            </>
+          }
+        >
+          {content}
+        </Dialog>
+      )),
+
+    /** @param {import('./FormDialog').FormOptions} options */
+    form: (options) => show((done, cancel) => <FormDialog {...options} onDone={done} onCancel={cancel} />),
+
+    /**
+     * A sheet of choices. The chosen row's `onPress` runs once the sheet has closed.
+     *
+     * @param {Words & { groups: (RowProps | false)[][] }} options
+     */
+    menu: ({ groups, ...words }) =>
+      show((/** @type {(row: RowProps) => void} */ done, cancel) => (
+        <Dialog {...words} sheet onCancel={cancel} buttons={<CancelButton onPress={cancel} />}>
+          <MenuRows groups={groups} onChoose={done} />
+        </Dialog>
+      )).then((row) => row.onPress?.(), ignore),
+
+    /**
+     * Runs a job behind a progress bar with Cancel, and keeps the screen awake for it.
+     *
+     * @template T
+     * @param {string} title
+     * @param {(options: Required<JobOptions>) => Promise<T>} job
+     */
+    async during(title, job) {
+      const controller = new AbortController();
+      const cancel = () => controller.abort();
+      /** @type {(progress: Progress) => void} */
+      let listener = ignore;
+      const close = mount(
+        <ProgressDialog title={title} watch={(next) => (listener = next)} onCancel={cancel} />,
+        cancel,
+      );
+      const allowSleep = keepAwake();
+      try {
+        return await job({ signal: controller.signal, onProgress: throttle((progress) => listener(progress)) });
+      } finally {
+        allowSleep();
+        close();
+      }
+    },
+  };
+}

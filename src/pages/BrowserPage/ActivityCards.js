@@ -1,0 +1,57 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { useActivities, useActivityBoard } from '../../components/ActivityProvider';
+import { countOf } from '../../components/format';
+import { JobProgress } from '../../components/JobProgress';
+import { useStatus, useVault } from '../../components/VaultProvider';
+import { ignore } from '../../vault/errors';
+import { Card } from './Card';
+import { ImportResult } from './ImportResult';
+
+/** Running imports, their results, and what the last launch left unsaid. */
+export function ActivityCards() {
+  const vault = useVault();
+  const board = useActivityBoard();
+  const activities = useActivities();
+  const unfinished = useStatus((status) => status.unfinishedImports);
+  const settingsLost = useStatus((status) => status.settingsLost);
+
+  /** @param {() => void} onPress */
+  const ok = (onPress) => ({ label: 'OK', onPress });
+  return (
+    <ScrollView style={styles.cards}>
+      {unfinished.map(({ id, missing }) => (
+        <Card
+          key={id}
+          tone="bad"
+          title={`An earlier import did not finish: ${countOf(missing, 'file')} did not arrive. Keep your originals and import them again.`}
+          button={ok(() => vault.forgetImport(id).catch(ignore))}
+        />
+      ))}
+      {settingsLost && (
+        <Card
+          tone="bad"
+          title="Your settings were damaged, so the defaults apply. Your files are not affected."
+          button={ok(() => vault.updateSettings({}).catch(ignore))}
+        />
+      )}
+      {[...activities].map(([id, activity]) => {
+        const dismiss = () => board.dismiss(id);
+        if (activity.kind === 'imported') return <ImportResult key={id} {...activity} onDismiss={dismiss} />;
+        if (activity.kind === 'note') {
+          const { text, lasting } = activity;
+          return (
+            <Card key={id} tone={lasting ? 'bad' : 'good'} title={text} button={lasting ? ok(dismiss) : undefined} />
+          );
+        }
+        const { progress, cancel } = activity;
+        return (
+          <Card key={id} tone="working" title="Importing" button={cancel && { label: 'Cancel', onPress: cancel }}>
+            <JobProgress label="Import" progress={progress} />
+          </Card>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ cards: { flexGrow: 0, flexShrink: 0, maxHeight: '38%' } });

@@ -1,0 +1,139 @@
+/** @import { Item } from '../../vault/types' */
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionBar } from '../../components/ActionBar';
+import { Button } from '../../components/Button';
+import { useDialogs } from '../../components/dialogs/DialogProvider';
+import { countOf, formatCount, formatPath, ROOT_NAME } from '../../components/format';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { useIsShort } from '../../components/theme';
+import { useBackKey } from '../../components/useBackKey';
+import { useStatus, useVault } from '../../components/VaultProvider';
+import { hasCode, ignore } from '../../vault/errors';
+import { ROOT_ID } from '../../vault/tree';
+import { ActivityCards } from './ActivityCards';
+import { FolderContent } from './FolderContent';
+import { bulkActions, itemSheet } from './menus';
+import { PathBar } from './PathBar';
+import { Toolbar } from './Toolbar';
+import { useImport } from './useImport';
+import { useItemActions } from './useItemActions';
+import { useItems } from './useItems';
+import { canSelect, useSelection } from './useSelection';
+
+/** @param {import('../../components/routes').PageProps<'Browser'>} props */
+export function BrowserPage({ route, navigation }) {
+  const { folderId, placedAt } = route.params;
+  const vault = useVault();
+  const dialogs = useDialogs();
+  const isFocused = useIsFocused();
+  const isShort = useIsShort();
+  const hasPassKey = useStatus((status) => status.hasPassKey);
+
+  // Before the first read, so that a folder just left is shut when a search reads them all.
+  useEffect(() => {
+    if (isFocused) vault.visit(folderId).catch(ignore);
+  }, [vault, folderId, isFocused]);
+
+  const [query, setQuery] = useState('');
+  const [everywhere, setEverywhere] = useState(false);
+  const view = useItems(folderId, query, everywhere);
+  const selection = useSelection(view.items, placedAt);
+  const actions = useItemActions(navigation, selection.end);
+  const startImport = useImport(folderId);
+  const isSelecting = selection.ids !== null;
+  useBackKey(isFocused && isSelecting ? selection.end : null);
+
+  // A search of all folders can delete, lock or move the folder it is run from.
+  const isOutOfReach = hasCode(view.error, 'gone', 'folder-locked');
+  useEffect(() => {
+    if (isOutOfReach && isFocused) navigation.popToTop();
+  }, [navigation, isOutOfReach, isFocused]);
+
+  // The handlers keep their identity, so that typing and progress do not draw every item again.
+  const latestActions = useRef(actions);
+  useLayoutEffect(() => void (latestActions.current = actions));
+  const { toggle } = selection;
+  const handlers = useMemo(
+    () => ({
+      onOpen: (/** @type {Item} */ item) =>
+        item.kind === 'folder' ? latestActions.current.enter(item.id) : navigation.navigate('Viewer', { item }),
+      onToggle: toggle,
+      onActions: (/** @type {Item} */ item) => dialogs.menu(itemSheet(item, latestActions.current)),
+    }),
+    [navigation, dialogs, toggle],
+  );
+
+  const showAddMenu = () =>
+    dialogs.menu({
+      title: 'Add',
+      groups: [
+        [
+          {
+            label: 'Import from library',
+            detail: 'Photos and videos',
+            icon: 'images',
+            onPress: () => startImport('library'),
+          },
+          {
+            label: 'Import files',
+            detail: 'Documents and any other file',
+            icon: 'file-plus',
+            onPress: () => startImport('files'),
+          },
+        ],
+        [{ label: 'New folder', icon: 'folder-plus', onPress: () => actions.newFolder(folderId) }],
+      ],
+    });
+
+  const isRoot = folderId === ROOT_ID;
+  const path = view.folder?.path ?? [];
+  const total = view.query
+    ? countOf(view.items.length, 'result')
+    : view.folder && countOf(view.folder.fileCount, 'file');
+  const header = isSelecting
+    ? {
+        title: `${formatCount(selection.selected.length)} selected`,
+        actions: (
+          <>
+            <Button look="plain" label={selection.isAll ? 'Select none' : 'Select all'} onPress={selection.toggleAll} />
+            <Button look="plain" label="Done" onPress={selection.end} />
+          </>
+        ),
+      }
+    : {
+        title: isRoot ? ROOT_NAME : (path.at(-1)?.name ?? ''),
+        subtitle: total && (isShort && !isRoot ? `${total} · ${formatPath(path)}` : total),
+        onBack: isRoot ? undefined : navigation.goBack,
+        actions: (
+          <>
+            {hasPassKey && <IconButton label="Lock now" icon="lock-keyhole" onPress={vault.lock} />}
+            <IconButton label="Settings" icon="settings" onPress={() => navigation.navigate('Settings')} />
+            <IconButton label="Add" icon="plus" filled onPress={showAddMenu} />
+          </>
+        ),
+      };
+
+  return (
+    <Screen {...header}>
+      {!isRoot && !isShort && <PathBar path={path} onGo={actions.enter} />}
+      <Toolbar
+        query={query}
+        onQuery={setQuery}
+        everywhere={everywhere}
+        onEverywhere={setEverywhere}
+        canSelect={!isSelecting && view.items.some(canSelect)}
+        onSelect={selection.begin}
+      />
+      <View style={styles.content}>
+        <FolderContent view={view} selected={selection.ids} handlers={handlers} onImport={startImport} />
+      </View>
+      {isFocused && <ActivityCards />}
+      {isSelecting && <ActionBar actions={bulkActions(selection.selected, actions)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

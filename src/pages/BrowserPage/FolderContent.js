@@ -1,0 +1,58 @@
+import { Button } from '../../components/Button';
+import { errorText } from '../../components/errorText';
+import { quote } from '../../components/format';
+import { Message } from '../../components/Message';
+import { useStatus } from '../../components/VaultProvider';
+import { VaultError } from '../../vault/errors';
+import { PRIVATE_ID } from '../../vault/tree';
+import { Card } from './Card';
+import { ItemCell } from './ItemCell';
+import { ItemList } from './ItemList';
+
+const DAMAGED = errorText(new VaultError('folder-damaged'));
+
+/**
+ * The list, or the reason why there is none.
+ *
+ * @param {{ view: ReturnType<typeof import('./useItems').useItems>, selected: Set<string> | null,
+ *   handlers: import('./ItemCell').ItemHandlers, onImport: (picker: 'library' | 'files') => void }} props
+ */
+export function FolderContent({ view, selected, handlers, onImport }) {
+  const isGrid = useStatus((status) => status.settings.view === 'grid');
+  const { items, paths, query, error, isLoaded, isDamaged } = view;
+  if (error) return <Message icon="triangle-alert" title="Cannot open this folder" text={errorText(error)} />;
+  if (!isLoaded) return null;
+
+  if (!query && !isDamaged && items.every((item) => item.id === PRIVATE_ID && item.fileCount === 0)) {
+    return (
+      <>
+        {items.map((item) => (
+          <ItemCell key={item.id} item={item} checked={selected?.has(item.id)} handlers={handlers} />
+        ))}
+        <Message icon="folder-open" title="No files yet" text="What you import is encrypted and stays on this device.">
+          <Button label="Import from library" icon="images" onPress={() => onImport('library')} />
+          <Button label="Import files" icon="file-plus" look="soft" onPress={() => onImport('files')} />
+        </Message>
+      </>
+    );
+  }
+
+  const where = paths ? 'in any unlocked folder' : 'in this folder';
+  return (
+    <>
+      {isDamaged && <Card tone="bad" title={paths ? 'A folder is damaged, so this search may miss files.' : DAMAGED} />}
+      {query && !items.length ? (
+        <Message icon="search" title="No results" text={`Nothing ${where} has ${quote(query)} in its name.`} />
+      ) : (
+        <ItemList
+          key={view.order}
+          items={items}
+          paths={paths}
+          isGrid={isGrid}
+          selected={selected}
+          handlers={handlers}
+        />
+      )}
+    </>
+  );
+}

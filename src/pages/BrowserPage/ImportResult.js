@@ -1,0 +1,57 @@
+import { useCallback } from 'react';
+import { FailureList } from '../../components/FailureList';
+import { formatCount } from '../../components/format';
+import { Text } from '../../components/Text';
+import { useVaultQuery } from '../../components/useVaultQuery';
+import { useVault } from '../../components/VaultProvider';
+import { hasCode, ignore } from '../../vault/errors';
+import { Card } from './Card';
+
+const ORIGINALS = {
+  library: 'The originals are still in your photo library. To hide them, delete them there, and from its bin.',
+  files: 'The originals are still where they were. To hide them, delete them there.',
+};
+
+const HELD_BACK = {
+  location:
+    'Android can remove the location from photos and videos that it hands over, so only the originals may have it.',
+  motion: 'A Live Photo arrives as a still picture: only the original has its motion.',
+};
+
+/**
+ * @param {Extract<import('../../components/ActivityProvider').Activity, { kind: 'imported' }> & { onDismiss: () => void }} props
+ */
+export function ImportResult({ report, folderId, picker, heldBack, onDismiss }) {
+  const vault = useVault();
+  const { total, imported, failures, cancelled } = report;
+  const isWhole = imported === total;
+  // The names of files meant for a locked folder are as secret as those in it.
+  const check = useCallback(() => vault.list(folderId).then(() => true), [vault, folderId]);
+  const access = useVaultQuery(failures.length ? check : null);
+  const isShut = hasCode(access.error, 'folder-locked');
+
+  function dismiss() {
+    onDismiss();
+    if (!isWhole) vault.forgetImport(report.id).catch(ignore);
+  }
+
+  const notes = isWhole
+    ? [ORIGINALS[picker], ...heldBack.map((part) => HELD_BACK[part])]
+    : [
+        cancelled && 'The import was cancelled.',
+        'Keep your originals.',
+        isShut && 'Open the locked folder to see which files failed.',
+      ];
+  return (
+    <Card
+      tone={isWhole ? 'good' : 'bad'}
+      title={`${formatCount(imported)} of ${formatCount(total)} imported`}
+      button={{ label: 'OK', onPress: dismiss }}
+    >
+      <Text variant="note" color="secondary">
+        {notes.filter(Boolean).join(' ')}
+      </Text>
+      {(access.data || access.error) && !isShut && <FailureList failures={failures} />}
+    </Card>
+  );
+}

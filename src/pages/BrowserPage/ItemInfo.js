@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { countOf, formatDateTime } from '../../components/format';
+import { Text } from '../../components/Text';
+import { amountOf } from './itemText';
+
+const KIND_NAMES = {
+  folder: 'Folder',
+  image: 'Image',
+  video: 'Video',
+  audio: 'Audio',
+  pdf: 'Document',
+  document: 'Document',
+  other: 'File',
+};
+
+/** @param {{ item: import('../../vault/types').Item, path: string }} props */
+export function ItemInfo({ item, path }) {
+  const isFolder = item.kind === 'folder';
+  const isOpen = item.lock === 'none';
+  const facts = {
+    Name: item.name,
+    Kind: isOpen ? KIND_NAMES[item.kind] + (item.extension && ` (${item.extension.toUpperCase()})`) : 'Locked folder',
+    Contains: isFolder && item.fileCount !== null && amountOf(item),
+    Size: !isFolder && amountOf(item) + (item.size < 1000 ? '' : ` (${countOf(item.size, 'byte')})`),
+    Where: path,
+    Modified: !isFolder && formatDateTime(item.modifiedAt),
+    Added: isOpen && formatDateTime(item.createdAt),
+  };
+  return Object.entries(facts).map(
+    ([label, value]) =>
+      value && (
+        <View key={label} style={styles.fact}>
+          <Text variant="note" color="secondary" style={styles.label}>
+            {label}
+          </Text>
+          <Text variant="note" style={styles.value}>
+            {value}
+          </Text>
+        </View>
+      ),
+  );
+}
+
+const styles = StyleSheet.create({ fact: { flexDirection: 'row', gap: 12 }, label: { flex: 1 }, value: { flex: 3 } });

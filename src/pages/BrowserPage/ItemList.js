@@ -1,0 +1,52 @@
+/** @import { Crumb, Item } from '../../vault/types' */
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { formatPath } from '../../components/format';
+import { GUTTER } from '../../components/theme';
+import { ItemCell, TILE_PADDING } from './ItemCell';
+
+const MIN_TILE_WIDTH = 110;
+const GRID_MARGIN = GUTTER - TILE_PADDING;
+// By default the list would chase an item that a search or an import shifts.
+const STAY_PUT = { disabled: true };
+
+/** @param {Item} item */
+const idOf = (item) => item.id;
+
+/**
+ * Draws only the items in view.
+ *
+ * @param {{ items: Item[], paths?: Map<string, Crumb[]>, isGrid: boolean, selected: Set<string> | null,
+ *   handlers: import('./ItemCell').ItemHandlers }} props
+ */
+export function ItemList({ items, paths, isGrid, selected, handlers }) {
+  const { width, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const room = width - insets.left - insets.right - 2 * GRID_MARGIN;
+  const columns = isGrid ? Math.max(2, Math.floor(room / (MIN_TILE_WIDTH * Math.max(1, fontScale)))) : 1;
+  const tileSize = isGrid ? Math.floor(room / columns) - 2 * TILE_PADDING : undefined;
+
+  return (
+    <FlashList
+      key={columns}
+      data={items}
+      numColumns={columns}
+      keyExtractor={idOf}
+      renderItem={({ item }) => (
+        <ItemCell
+          item={item}
+          path={paths && formatPath(paths.get(item.parentId) ?? [])}
+          tileSize={tileSize}
+          checked={selected?.has(item.id)}
+          handlers={handlers}
+        />
+      )}
+      maintainVisibleContentPosition={STAY_PUT}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={isGrid ? styles.grid : undefined}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ grid: { paddingHorizontal: GRID_MARGIN } });

@@ -1,0 +1,56 @@
+import { Fragment, useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { ROOT_NAME } from '../../components/format';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { TARGET } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { ROOT_ID } from '../../vault/tree';
+
+/**
+ * The way from the root to this folder. Each folder above it can be tapped.
+ *
+ * @param {{ path: import('../../vault/types').Crumb[], onGo: (folderId: string) => void }} props
+ */
+export function PathBar({ path, onGo }) {
+  const scroller = useRef(/** @type {import('react').ComponentRef<typeof ScrollView> | null} */ (null));
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      aria-label="Path"
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+      style={styles.bar}
+      contentContainerStyle={styles.crumbs}
+    >
+      {[{ id: ROOT_ID, name: ROOT_NAME }, ...path.slice(0, -1)].map(({ id, name }) => (
+        <Fragment key={id}>
+          <Touchable label={`Go to ${name}`} onPress={() => onGo(id)} style={styles.crumb}>
+            <Text variant="note" color="accent" numberOfLines={1}>
+              {name}
+            </Text>
+          </Touchable>
+          <Icon name="chevron-right" size={14} color="secondary" />
+        </Fragment>
+      ))}
+      <Text variant="note" color="secondary" numberOfLines={1} style={styles.here}>
+        {path.at(-1)?.name}
+      </Text>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, flexShrink: 0, marginTop: -8 },
+  crumbs: { paddingHorizontal: 10, alignItems: 'center' },
+  crumb: {
+    minHeight: TARGET,
+    minWidth: TARGET,
+    maxWidth: 180,
+    paddingHorizontal: 6,
+    borderRadius: 8,
+    justifyContent: 'center',
+  },
+  here: { maxWidth: 180, paddingHorizontal: 6 },
+});

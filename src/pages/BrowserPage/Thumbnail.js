@@ -1,0 +1,89 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { KIND_ICONS } from '../../components/itemLook';
+import { useColors } from '../../components/theme';
+import { useVault } from '../../components/VaultProvider';
+import { Picture } from '../../platform/Picture';
+import { showThumbnail } from '../../platform/thumbnails';
+import { ignore } from '../../vault/errors';
+
+/**
+ * Decrypts a thumbnail while its item is on screen, and keeps it no longer.
+ *
+ * @param {import('../../vault/types').Item} item
+ */
+function useThumbnail({ id, parentId, hasThumbnail }) {
+  const vault = useVault();
+  // The list reuses this component for other items, so the picture says whose it is.
+  const [loaded, setLoaded] = useState({ id: '', uri: '' });
+  useEffect(() => {
+    if (!hasThumbnail) return;
+    const leaving = new AbortController();
+    let release = ignore;
+    vault.readThumbnail({ id, parentId }, leaving.signal).then((bytes) => {
+      if (!bytes || leaving.signal.aborted) return;
+      const shown = showThumbnail(bytes);
+      release = () => {
+        setLoaded({ id: '', uri: '' });
+        shown.release();
+      };
+      setLoaded({ id, uri: shown.uri });
+    }, ignore);
+    return () => {
+      leaving.abort();
+      release();
+    };
+  }, [vault, id, parentId, hasThumbnail]);
+  return loaded.id === id ? loaded.uri : '';
+}
+
+/**
+ * An item's picture or icon, with its lock or video badge.
+ *
+ * @param {{ item: import('../../vault/types').Item, size: number }} props
+ */
+export function Thumbnail({ item, size }) {
+  const colors = useColors();
+  const uri = useThumbnail(item);
+  const isFolder = item.kind === 'folder';
+  const isLarge = size > 60;
+  const badge = item.lock !== 'none' ? 'lock' : uri && item.kind === 'video' ? 'play' : null;
+  const badgeSize = isLarge ? 26 : 20;
+  return (
+    <View style={{ width: size, height: size }}>
+      <View style={[styles.frame, { backgroundColor: isFolder ? colors.accentSoft : colors.fill }]}>
+        {uri ? (
+          <Picture uri={uri} fit="cover" />
+        ) : (
+          <Icon name={KIND_ICONS[item.kind]} size={isLarge ? 40 : 24} color={isFolder ? 'accent' : 'secondary'} />
+        )}
+      </View>
+      {badge && (
+        <View
+          style={[
+            styles.badge,
+            isLarge && styles.inside,
+            { width: badgeSize, height: badgeSize, backgroundColor: colors.accent, borderColor: colors.background },
+          ]}
+        >
+          <Icon name={badge} size={badgeSize / 2} color="onAccent" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, borderRadius: 10, overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
+  badge: {
+    position: 'absolute',
+    right: -4,
+    bottom: -4,
+    borderRadius: 13,
+    borderWidth: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  inside: { right: 6, bottom: 6 },
+});

@@ -1,0 +1,33 @@
+/** @import { Item } from '../../vault/types' */
+import { countOf, formatDate, formatSize } from '../../components/format';
+
+/** @param {Item} item */
+export const amountOf = ({ kind, size, fileCount }) =>
+  kind !== 'folder' ? formatSize(size) : fileCount === null ? 'Folder' : countOf(fileCount, 'file');
+
+/**
+ * The facts shown under a name. A locked folder shows only its count.
+ *
+ * @param {Item} item
+ * @param {{ brief?: boolean }} [options] A tile has no room for the date.
+ */
+export const factsOf = (item, { brief = false } = {}) =>
+  [item.extension.toUpperCase(), amountOf(item), item.lock === 'none' && !brief && formatDate(item.modifiedAt)].filter(
+    Boolean,
+  );
+
+/**
+ * An item's accessible name.
+ *
+ * @param {Item} item
+ * @param {string} [path]
+ */
+export const labelOf = (item, path) =>
+  [
+    item.name,
+    item.kind === 'folder' && (item.lock === 'none' ? 'folder' : 'locked folder'),
+    ...factsOf(item),
+    path && `in ${path}`,
+  ]
+    .filter(Boolean)
+    .join(', ');

@@ -1,0 +1,84 @@
+/** @import { Action } from '../../components/ActionBar' */
+/** @import { RowProps } from '../../components/Row' */
+/** @import { Item, Settings, SortField } from '../../vault/types' */
+/** @import { ItemActions } from './useItemActions' */
+import { PRIVATE_ID } from '../../vault/tree';
+import { factsOf } from './itemText';
+import { withoutPrivate } from './useItemActions';
+
+/**
+ * The actions of Select mode, which an item's sheet has too.
+ *
+ * @param {Item[]} items
+ * @param {ItemActions} actions
+ * @returns {Action[]}
+ */
+export function bulkActions(items, actions) {
+  const isEmpty = items.length === 0;
+  const isFixed = withoutPrivate(items).length === 0;
+  return [
+    { label: 'Share', icon: 'share', disabled: isEmpty, onPress: () => actions.share(items) },
+    { label: 'Save a copy', icon: 'download', disabled: isEmpty, onPress: () => actions.saveCopy(items) },
+    { label: 'Copy to…', icon: 'copy', disabled: isEmpty, onPress: () => actions.copy(items) },
+    { label: 'Move to…', icon: 'folder-input', disabled: isFixed, onPress: () => actions.move(items) },
+    { label: 'Delete', icon: 'trash-2', disabled: isFixed, destructive: true, onPress: () => actions.remove(items) },
+  ];
+}
+
+/**
+ * @param {Item} item
+ * @param {ItemActions} actions
+ */
+export function itemSheet(item, actions) {
+  const isPrivate = item.id === PRIVATE_ID;
+  const bulk = bulkActions(item.lock === 'unset' ? [] : [item], actions).filter((action) => !action.disabled);
+  /** @type {(RowProps | false)[]} */
+  const own = [
+    !isPrivate && { label: 'Rename', icon: 'pencil', onPress: () => actions.rename(item) },
+    item.kind === 'folder' &&
+      item.lock === 'none' && { label: 'Lock folder', icon: 'lock', onPress: () => actions.lock(item) },
+    item.lock === 'unset' && { label: 'Set password', icon: 'key-round', onPress: actions.setPrivatePassword },
+    item.lock === 'locked' && {
+      label: 'Change password',
+      icon: 'key-round',
+      onPress: () => actions.changePassword(item),
+    },
+    item.lock === 'locked' &&
+      !isPrivate && {
+        label: 'Unlock folder',
+        detail: 'Removes its password',
+        icon: 'lock-open',
+        onPress: () => actions.unlock(item),
+      },
+    { label: 'Info', icon: 'info', onPress: () => actions.showInfo(item) },
+    ...bulk.filter((action) => action.destructive),
+  ];
+  return {
+    title: item.name,
+    message: factsOf(item).join(' · '),
+    groups: [bulk.filter((action) => !action.destructive), own],
+  };
+}
+
+/** @type {Record<SortField, string>} */
+export const SORT_NAMES = { name: 'Name', size: 'Size', date: 'Date', type: 'Type' };
+
+/**
+ * @param {Settings} settings
+ * @param {(fields: Partial<Settings>) => void} update
+ */
+export function sortSheet({ sort, ascending }, update) {
+  const fields = /** @type {SortField[]} */ (Object.keys(SORT_NAMES));
+  const groups = [
+    fields.map((field) => ({
+      label: SORT_NAMES[field],
+      checked: sort === field,
+      onPress: () => update({ sort: field }),
+    })),
+    [
+      { label: 'Ascending', checked: ascending, onPress: () => update({ ascending: true }) },
+      { label: 'Descending', checked: !ascending, onPress: () => update({ ascending: false }) },
+    ],
+  ];
+  return { title: 'Sort by', groups };
+}

@@ -1,0 +1,172 @@
+/** @import { PageProps } from '../../components/routes' */
+/** @import { Crumb, Item } from '../../vault/types' */
+import { useActivityBoard } from '../../components/ActivityProvider';
+import { useDialogs } from '../../components/dialogs/DialogProvider';
+import { currentPasswordField, nameField, newPasswordFields } from '../../components/fields';
+import { countOf, formatPath, nameItems, quote } from '../../components/format';
+import { useAction } from '../../components/useAction';
+import { NO_RECOVERY, useFolderPrompts } from '../../components/useFolderPrompts';
+import { useSendOut } from '../../components/useSendOut';
+import { useVault } from '../../components/VaultProvider';
+import { ignore } from '../../vault/errors';
+import { PRIVATE_ID } from '../../vault/tree';
+import { ItemInfo } from './ItemInfo';
+
+/** @param {Item[]} items Select all takes in Private, which stays where it is. */
+export const withoutPrivate = (items) => items.filter((item) => item.id !== PRIVATE_ID);
+
+/** @typedef {ReturnType<typeof useItemActions>} ItemActions */
+
+/**
+ * What can be done to items, from their sheet or from Select mode.
+ *
+ * @param {PageProps<'Browser'>['navigation']} navigation
+ * @param {() => void} onDeleted
+ */
+export function useItemActions(navigation, onDeleted) {
+  const vault = useVault();
+  const dialogs = useDialogs();
+  const board = useActivityBoard();
+  const prompts = useFolderPrompts();
+  const sendOut = useSendOut();
+  const act = useAction();
+  const { withPasswords } = prompts;
+
+  const shutOpened = () => vault.visit().catch(ignore);
+
+  /** @type {typeof act} For an action that ends on this screen: what it opened shuts behind it. */
+  const actHere = (title, action) => act(title, () => action().finally(shutOpened));
+
+  /** @type {(title: string, check: () => Promise<unknown>, go: () => void) => Promise<void>} */
+  const leaveAfter = (title, check, go) =>
+    act(title, () => withPasswords(check).then(go, (error) => shutOpened().then(() => Promise.reject(error))));
+
+  /** @type {(operation: 'copy' | 'move', items: Item[]) => Promise<void>} */
+  const place = (operation, items) =>
+    leaveAfter(
+      `Cannot ${operation}`,
+      () => (operation === 'copy' ? vault.survey(items) : vault.checkMovable(items)),
+      () => {
+        const refs = items.map(({ id, parentId }) => ({ id, parentId }));
+        navigation.navigate('FolderPicker', { operation, refs, what: nameItems(items) });
+      },
+    );
+
+  /** @type {(title: string, prompt: () => Promise<unknown>, note: string) => Promise<void>} */
+  const changeLock = (title, prompt, note) => actHere(title, () => prompt().then(() => board.note(note)));
+
+  return {
+    /**
+     * Opens a folder with each folder above it in the stack, so that Back always goes up one level.
+     *
+     * @param {string} folderId
+     */
+    enter(folderId) {
+      /** @type {Crumb[]} */
+      let path = [];
+      return leaveAfter(
+        'Cannot open the folder',
+        async () => ({ path } = await vault.list(folderId)),
+        () => {
+          const [root, ...deeper] = navigation.getState().routes;
+          const routeFor = (/** @type {Crumb} */ { id }) =>
+            deeper.find(({ params }) => Object(params).folderId === id) ?? {
+              name: 'Browser',
+              params: { folderId: id },
+            };
+          navigation.reset({ index: path.length, routes: /** @type {never} */ ([root, ...path.map(routeFor)]) });
+        },
+      );
+    },
+
+    /** @param {string} parentId */
+    newFolder: (parentId) => actHere('Cannot make the folder', () => prompts.newFolder(parentId)),
+
+    /** @param {Item} item */
+    rename: (item) =>
+      actHere('Cannot rename', async () => {
+        await withPasswords(() => vault.checkMovable([item]));
+        await dialogs.form({
+          title: 'Rename',
+          fields: [nameField(item.name)],
+          save: ({ name }) => vault.rename(item, name),
+        });
+      }),
+
+    /** @param {Item[]} items */
+    copy: (items) => place('copy', items),
+    /** @param {Item[]} items */
+    move: (items) => place('move', withoutPrivate(items)),
+    /** @param {Item[]} items */
+    share: (items) => actHere('Cannot share', () => sendOut.share(items)),
+    /** @param {Item[]} items */
+    saveCopy: (items) => actHere('Cannot save a copy', () => sendOut.saveCopy(items)),
+
+    /** @param {Item[]} chosen */
+    remove: (chosen) =>
+      actHere('Cannot delete', async () => {
+        const items = withoutPrivate(chosen);
+        const { files, folderCount, damaged } = await withPasswords(() => vault.survey(items));
+        const counts = [countOf(files.length, 'file'), ...(folderCount ? [countOf(folderCount, 'folder')] : [])].join(
+          ' and ',
+        );
+        const sentences = [
+          `This deletes ${counts} for good. It cannot be undone.`,
+          damaged && 'A damaged folder is among them: what cannot be read in it goes too.',
+          items.length < chosen.length && 'Private and its files stay.',
+        ];
+        await dialogs.confirm({
+          title: `Delete ${nameItems(items)}?`,
+          message: sentences.filter(Boolean).join(' '),
+          action: 'Delete',
+          destructive: true,
+        });
+        await vault.remove(items);
+        onDeleted();
+        board.note(`${counts} deleted.`);
+      }),
+
+    /** @param {Item} folder */
+    lock: ({ id, name }) =>
+      changeLock(
+        'Cannot lock the folder',
+        () =>
+          dialogs.form({
+            title: `Lock ${quote(name)}`,
+            message: NO_RECOVERY,
+            fields: newPasswordFields(),
+            save: ({ next }) => vault.setFolderPassword(id, { next }),
+          }),
+        'Folder locked.',
+      ),
+
+    /** @param {Item} folder */
+    unlock: ({ id, name }) =>
+      changeLock(
+        'Cannot remove the password',
+        () =>
+          dialogs.form({
+            title: `Unlock ${quote(name)}`,
+            message: 'This removes its password. Anyone who opens the vault will see what is in it.',
+            fields: [currentPasswordField()],
+            guard: id,
+            save: ({ current }) => vault.setFolderPassword(id, { current, next: null }),
+          }),
+        'Password removed.',
+      ),
+
+    /** @param {Item} folder */
+    changePassword: (folder) =>
+      changeLock('Cannot change the password', () => prompts.changePassword(folder), 'Password changed.'),
+
+    setPrivatePassword: () =>
+      changeLock('Cannot set the password', () => prompts.setPrivatePassword({ thenOpen: false }), 'Password set.'),
+
+    /** @param {Item} item */
+    showInfo: (item) =>
+      actHere('Cannot show the item', async () => {
+        const { path } = await vault.list(item.parentId);
+        await dialogs.tell({ title: 'Info', content: <ItemInfo item={item} path={formatPath(path)} /> });
+      }),
+  };
+}

@@ -1,0 +1,115 @@
+/** @import { Folder } from './FolderRow' */
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useActivityBoard } from '../../components/ActivityProvider';
+import { Button } from '../../components/Button';
+import { useDialogs } from '../../components/dialogs/DialogProvider';
+import { errorText } from '../../components/errorText';
+import { countOf, ROOT_NAME } from '../../components/format';
+import { Message } from '../../components/Message';
+import { Screen } from '../../components/Screen';
+import { useColors } from '../../components/theme';
+import { useAction } from '../../components/useAction';
+import { useFolderPrompts } from '../../components/useFolderPrompts';
+import { useVaultQuery } from '../../components/useVaultQuery';
+import { useVault } from '../../components/VaultProvider';
+import { ROOT_ID } from '../../vault/tree';
+import { FolderRow } from './FolderRow';
+
+const WORDS = {
+  copy: { title: 'Copy to…', action: 'Copy here', done: 'copied' },
+  move: { title: 'Move to…', action: 'Move here', done: 'moved' },
+};
+
+/**
+ * Chooses a folder and copies or moves there. The folders that it opens shut when Browser comes back.
+ *
+ * @param {import('../../components/routes').PageProps<'FolderPicker'>} props
+ */
+export function FolderPickerPage({ route, navigation }) {
+  const { operation, refs, what } = route.params;
+  const words = WORDS[operation];
+  const vault = useVault();
+  const dialogs = useDialogs();
+  const board = useActivityBoard();
+  const prompts = useFolderPrompts();
+  const colors = useColors();
+  const act = useAction();
+  const { data, error } = useVaultQuery(vault.folderTree);
+  const [chosenId, setChosenId] = useState(refs[0].parentId);
+  const [isMoving, setIsMoving] = useState(false);
+
+  const folders = useMemo(() => {
+    const taken = new Set(refs.map((ref) => ref.id));
+    /** @type {Folder[]} */
+    const rows = (data ?? []).map(({ item, ancestors }) => ({
+      ...item,
+      depth: ancestors.length,
+      isLocked: item.lock !== 'none',
+      disabled: [item.id, ...ancestors].some((id) => taken.has(id)),
+    }));
+    return [{ id: ROOT_ID, name: ROOT_NAME, depth: 0, isLocked: false, fileCount: null, disabled: false }, ...rows];
+  }, [data, refs]);
+  const isAlreadyThere = operation === 'move' && refs.every((ref) => ref.parentId === chosenId);
+
+  /** @param {Folder} folder */
+  const choose = ({ id, isLocked }) =>
+    act('Cannot open the folder', async () => {
+      if (isLocked) await prompts.withPasswords(() => vault.list(id));
+      setChosenId(id);
+    });
+
+  const makeFolder = () => act('Cannot make the folder', async () => setChosenId(await prompts.newFolder(chosenId)));
+
+  async function copy() {
+    const { epoch } = vault.getStatus();
+    await dialogs
+      .during('Copying', (options) => vault.copy(refs, chosenId, options))
+      .catch((failure) => {
+        if (vault.getStatus().epoch !== epoch)
+          board.note('Nothing was copied: the vault locked first.', { lasting: true });
+        throw failure;
+      });
+  }
+
+  async function move() {
+    setIsMoving(true);
+    await vault.move(refs, chosenId).finally(() => setIsMoving(false));
+  }
+
+  const finish = () =>
+    act(`Cannot ${operation}`, async () => {
+      await (operation === 'copy' ? copy() : move());
+      board.note(`${countOf(refs.length, 'item')} ${words.done}.`);
+      if (navigation.isFocused())
+        navigation.popTo('Browser', /** @type {never} */ ({ placedAt: Date.now() }), { merge: true });
+    });
+
+  return (
+    <Screen title={words.title} subtitle={what} onBack={navigation.goBack}>
+      <View style={styles.fill}>
+        {error ? (
+          <Message icon="triangle-alert" title="Cannot list the folders" text={errorText(error)} />
+        ) : (
+          <FlashList
+            data={folders}
+            keyExtractor={(folder) => folder.id}
+            renderItem={({ item }) => (
+              <FolderRow folder={item} isChosen={item.id === chosenId} onPress={() => choose(item)} />
+            )}
+          />
+        )}
+      </View>
+      <View style={[styles.buttons, { borderColor: colors.line }]}>
+        <Button label="New folder" look="soft" onPress={makeFolder} style={styles.fill} />
+        <Button label={words.action} disabled={isAlreadyThere} busy={isMoving} onPress={finish} style={styles.fill} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  buttons: { padding: 12, flexDirection: 'row', gap: 10, borderTopWidth: StyleSheet.hairlineWidth },
+});

@@ -1,0 +1,20 @@
+import { Button } from '../../components/Button';
+import { errorText } from '../../components/errorText';
+import { Message } from '../../components/Message';
+import { Screen } from '../../components/Screen';
+import { useStatus, useVault } from '../../components/VaultProvider';
+
+/** Blank for the moment that opening takes, then the cause if it fails. It never offers to start afresh. */
+export function LaunchPage() {
+  const vault = useVault();
+  const failure = useStatus((status) => status.failure);
+  return (
+    <Screen>
+      {failure && (
+        <Message icon="triangle-alert" title="The vault cannot be opened" text={errorText(failure)}>
+          <Button label="Try again" onPress={vault.start} />
+        </Message>
+      )}
+    </Screen>
+  );
+}

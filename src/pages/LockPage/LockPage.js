@@ -1,0 +1,100 @@
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Emblem } from '../../components/Emblem';
+import { errorText } from '../../components/errorText';
+import { countOf } from '../../components/format';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useColors, useIsShort } from '../../components/theme';
+import { useWait } from '../../components/useWait';
+import { useStatus, useVault } from '../../components/VaultProvider';
+import { HardwareDigits } from '../../platform/HardwareDigits';
+import { MAX_PASS_KEY_LENGTH, MIN_PASS_KEY_LENGTH } from '../../vault/credentials';
+import { ROOT_ID } from '../../vault/tree';
+import { Keypad } from './Keypad';
+
+export function LockPage() {
+  const vault = useVault();
+  const colors = useColors();
+  const isShort = useIsShort();
+  const isRoomy = useWindowDimensions().height >= 700;
+  const hint = useStatus((status) => status.hint);
+  const [digits, setDigits] = useState('');
+  const [problem, setProblem] = useState('');
+  const isChecking = useRef(false);
+  const wait = useWait(ROOT_ID);
+  const canUnlock = digits.length >= MIN_PASS_KEY_LENGTH;
+
+  /** @param {string} next */
+  function type(next) {
+    if (wait || isChecking.current) return;
+    setProblem('');
+    setDigits(next.slice(0, MAX_PASS_KEY_LENGTH));
+  }
+
+  async function unlock() {
+    if (wait || !canUnlock || isChecking.current) return;
+    isChecking.current = true;
+    await vault.unlock(digits).catch((error) => {
+      setDigits('');
+      setProblem(errorText(error));
+    });
+    isChecking.current = false;
+  }
+
+  return (
+    <Screen>
+      <HardwareDigits digits={digits} onChange={type} onSubmit={unlock} />
+      <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={[styles.page, isShort && styles.columns]}>
+        <View style={styles.prompt}>
+          {(isRoomy || isShort) && <Emblem icon="lock-keyhole" />}
+          <Text role="heading" variant="heading" centered>
+            Enter your pass key
+          </Text>
+          <View accessible role="status" aria-label={`${countOf(digits.length, 'digit')} entered`} style={styles.dots}>
+            {Array.from({ length: Math.max(MIN_PASS_KEY_LENGTH, digits.length) }, (_, index) => (
+              <View
+                key={index}
+                style={[
+                  styles.dot,
+                  index < digits.length
+                    ? { borderColor: colors.accent, backgroundColor: colors.accent }
+                    : { borderColor: colors.outline },
+                ]}
+              />
+            ))}
+          </View>
+          <View style={styles.words}>
+            {Boolean(wait ?? problem) && (
+              <Text role="alert" variant="note" color="danger" centered>
+                {wait ?? problem}
+              </Text>
+            )}
+            {hint !== '' && (
+              <Text variant="note" color="secondary" centered>
+                Hint: {hint}
+              </Text>
+            )}
+          </View>
+        </View>
+        <Keypad
+          keySize={isRoomy ? 76 : 64}
+          disabled={wait !== null}
+          canUnlock={canUnlock}
+          onDigit={(digit) => type(digits + digit)}
+          onDelete={() => type(digits.slice(0, -1))}
+          onUnlock={unlock}
+        />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, padding: 12, alignItems: 'center', justifyContent: 'center', gap: 12 },
+  columns: { flexDirection: 'row', justifyContent: 'space-evenly' },
+  prompt: { width: 296, alignItems: 'center', gap: 16 },
+  dots: { flexDirection: 'row', gap: 14 },
+  dot: { width: 14, height: 14, borderRadius: 7, borderWidth: 1.5 },
+  words: { minHeight: 48, gap: 4 },
+});

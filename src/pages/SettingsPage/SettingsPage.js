@@ -1,0 +1,155 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useDialogs } from '../../components/dialogs/DialogProvider';
+import { errorText } from '../../components/errorText';
+import { currentPassKeyField, newPassKeyFields } from '../../components/fields';
+import { formatCount, formatSize } from '../../components/format';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { GUTTER, READING_WIDTH } from '../../components/theme';
+import { Toggle } from '../../components/Toggle';
+import { useAction } from '../../components/useAction';
+import { useFolderPrompts } from '../../components/useFolderPrompts';
+import { useVaultQuery } from '../../components/useVaultQuery';
+import { useStatus, useVault } from '../../components/VaultProvider';
+import { PRIVATE_ID, ROOT_ID } from '../../vault/tree';
+import { Section } from './Section';
+
+const DELAYS = [
+  { seconds: 0, label: 'Immediately' },
+  { seconds: 60, label: 'After 1 minute' },
+  { seconds: 300, label: 'After 5 minutes' },
+];
+
+const NO_RECOVERY = 'There is no recovery: if you forget the pass key, your files are lost.';
+
+/** @param {import('../../components/routes').PageProps<'Settings'>} props */
+export function SettingsPage({ navigation }) {
+  const vault = useVault();
+  const dialogs = useDialogs();
+  const prompts = useFolderPrompts();
+  const act = useAction();
+  const hasPassKey = useStatus((status) => status.hasPassKey);
+  const { autoLockSeconds } = useStatus((status) => status.settings);
+  const { data: overview, error } = useVaultQuery(vault.overview);
+  const [lastChanged, setLastChanged] = useState('');
+
+  /** @type {(title: string, fields: import('../../components/fields').FieldSpec[], message: string) => Promise<void>} */
+  const askKeys = (title, fields, message) =>
+    dialogs.form({
+      title,
+      message,
+      fields,
+      guard: hasPassKey ? ROOT_ID : undefined,
+      save: ({ current, next, hint }) => vault.setPassKey({ current, next: next ?? null, hint }),
+    });
+
+  /** @param {boolean} on */
+  const switchAppLock = (on) =>
+    act('Cannot change the app lock', () =>
+      on
+        ? askKeys('Turn the app lock on', newPassKeyFields(), NO_RECOVERY)
+        : askKeys(
+            'Turn the app lock off',
+            [currentPassKeyField()],
+            'Anyone who can use this device will be able to open the vault. Locked folders keep their passwords.',
+          ),
+    );
+
+  /**
+   * A row that opens a prompt, and then says that it worked.
+   *
+   * @type {(label: string, change: () => Promise<unknown>, subject: string, detail?: string) => import('react').ReactNode}
+   */
+  const changeRow = (label, change, subject, detail) => (
+    <Row
+      label={label}
+      detail={detail}
+      onPress={() => act('Cannot make the change', () => change().then(() => setLastChanged(subject)))}
+    >
+      <Icon name="chevron-right" size={18} color="secondary" />
+    </Row>
+  );
+  const changePassKey = () =>
+    askKeys(
+      'Change pass key',
+      [currentPassKeyField('Current pass key'), ...newPassKeyFields('New pass key')],
+      NO_RECOVERY,
+    );
+  const setPrivatePassword = () => prompts.setPrivatePassword({ thenOpen: false });
+
+  return (
+    <Screen title="Settings" onBack={navigation.goBack} grouped>
+      <ScrollView contentContainerStyle={styles.page}>
+        <Section title="Pass key" note={lastChanged === 'key' && hasPassKey ? 'The new pass key is saved.' : undefined}>
+          <Row label="App lock">
+            <Toggle label="App lock" value={hasPassKey} onChange={switchAppLock} />
+          </Row>
+          {hasPassKey && changeRow('Change pass key', changePassKey, 'key')}
+        </Section>
+
+        <Section
+          title="Auto-lock"
+          note={`How soon ${hasPassKey ? 'the vault locks' : 'an opened folder locks again'} after you leave the app.`}
+        >
+          {DELAYS.map(({ seconds, label }) => (
+            <Row
+              key={seconds}
+              label={label}
+              checked={autoLockSeconds === seconds}
+              onPress={() => act('Cannot save the setting', () => vault.updateSettings({ autoLockSeconds: seconds }))}
+            />
+          ))}
+        </Section>
+
+        {error && (
+          <Text role="alert" color="danger">
+            {errorText(error)}
+          </Text>
+        )}
+        {overview && (
+          <>
+            <Section
+              title="Private folder"
+              note={lastChanged === 'password' ? 'The new password is saved.' : undefined}
+            >
+              {overview.privateHasPassword
+                ? changeRow(
+                    'Change password',
+                    () => prompts.changePassword({ id: PRIVATE_ID, name: 'Private' }),
+                    'password',
+                  )
+                : changeRow('Set password', setPrivatePassword, 'password')}
+              {overview.privateHasPassword &&
+                overview.privateIsEmpty &&
+                changeRow(
+                  'Reset password',
+                  setPrivatePassword,
+                  'password',
+                  'Needs no old password while Private is empty',
+                )}
+            </Section>
+
+            <Section
+              title="Storage"
+              note="The vault is only on this device and is in no backup. Before you change phones or delete the app, select everything and use Save a copy."
+            >
+              <Row label="Files">
+                <Text color="secondary">{formatCount(overview.files)}</Text>
+              </Row>
+              <Row label="Space used">
+                <Text color="secondary">{formatSize(overview.bytes)}</Text>
+              </Row>
+            </Section>
+          </>
+        )}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center', padding: GUTTER, paddingTop: 8, gap: 22 },
+});

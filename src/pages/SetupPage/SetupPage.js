@@ -1,0 +1,86 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Emblem } from '../../components/Emblem';
+import { newPassKeyFields } from '../../components/fields';
+import { FormFields } from '../../components/FormFields';
+import { Icon } from '../../components/Icon';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { RADIUS, useColors, useIsShort } from '../../components/theme';
+import { useAction } from '../../components/useAction';
+import { useForm } from '../../components/useForm';
+import { useVault } from '../../components/VaultProvider';
+
+const FIELDS = newPassKeyFields();
+
+/** @type {[import('../../components/Icon').IconName, string][]} */
+const FACTS = [
+  ['key-round', 'There is no recovery. If you forget the pass key, your files are lost.'],
+  [
+    'smartphone',
+    'The vault lives only on this device. It is not in the phone’s backups, and deleting the app deletes it.',
+  ],
+];
+
+export function SetupPage() {
+  const vault = useVault();
+  const colors = useColors();
+  const isShort = useIsShort();
+  const act = useAction();
+  const form = useForm(FIELDS, ({ next, hint }) => vault.setUp(next, hint));
+
+  return (
+    <Screen>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scroll}>
+          <View style={[styles.page, isShort && styles.columns]}>
+            <View style={[styles.part, isShort && styles.fill]}>
+              <Emblem icon="lock-keyhole" />
+              <Text role="heading" variant="title">
+                Protect your vault
+              </Text>
+              <View style={[styles.facts, { backgroundColor: colors.fill }]}>
+                {FACTS.map(([icon, fact]) => (
+                  <View key={icon} style={styles.fact}>
+                    <Icon name={icon} size={20} />
+                    <Text variant="note" style={styles.fill}>
+                      {fact}
+                    </Text>
+                  </View>
+                ))}
+              </View>
+            </View>
+            <View style={[styles.part, isShort && styles.fill]}>
+              <FormFields form={form} />
+              <View style={[styles.buttons, isShort && styles.buttonsInLine]}>
+                <Button label="Save" busy={form.isBusy} onPress={form.submit} style={styles.grow} />
+                <Button
+                  label="Skip"
+                  look="plain"
+                  onPress={() => act('Cannot create the vault', () => vault.setUp(null))}
+                />
+              </View>
+              <Text variant="caption" color="secondary" centered>
+                Without a pass key, anyone who can use this device can open the vault. You can set one later in
+                Settings.
+              </Text>
+            </View>
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  scroll: { flexGrow: 1, padding: 20, alignItems: 'center', justifyContent: 'center' },
+  page: { width: '100%', maxWidth: 420, gap: 20 },
+  columns: { maxWidth: 800, flexDirection: 'row', gap: 32 },
+  part: { gap: 14 },
+  facts: { padding: 14, borderRadius: RADIUS, gap: 10 },
+  fact: { flexDirection: 'row', gap: 12 },
+  buttons: { marginTop: 6, gap: 6 },
+  buttonsInLine: { marginTop: 0, flexDirection: 'row-reverse' },
+});

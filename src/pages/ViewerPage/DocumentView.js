@@ -1,0 +1,84 @@
+/** @import { Preview } from '../../platform/views' */
+/** @import { Item } from '../../vault/types' */
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Button } from '../../components/Button';
+import { useDialogs } from '../../components/dialogs/DialogProvider';
+import { Message } from '../../components/Message';
+import { useAction } from '../../components/useAction';
+import { useSendOut } from '../../components/useSendOut';
+import { previewFor } from '../../platform/documentPreview';
+import { CannotPreview } from './CannotPreview';
+import { NotReady } from './NotReady';
+import { usePlainCopy } from './usePlainCopy';
+
+/**
+ * @typedef {{ item: Item, onClose: () => void }} Props
+ * @typedef {Props & { open: (uri: string) => Promise<boolean>, onRefused: () => void }} OutsideProps
+ */
+
+/** @param {Props & Extract<Preview, { way: 'page' }>} props */
+function InPage({ item, type, Frame, onClose }) {
+  const opening = usePlainCopy(item, { type });
+  if (!opening.uri) return <NotReady size={item.size} opening={opening} onCancel={onClose} />;
+  return <Frame uri={opening.uri} label={item.name} />;
+}
+
+/** @param {OutsideProps} props The copy lives as long as this screen, which stays beneath the system's sheet. */
+function InSheet({ item, open, onRefused, onClose }) {
+  const act = useAction();
+  const opening = usePlainCopy(item, { name: item.name });
+  const { uri } = opening;
+  const show = () => uri && act('Cannot preview', async () => (await open(uri)) || onRefused());
+  const showAtOnce = useEffectEvent(show);
+  useEffect(() => void showAtOnce(), [uri]);
+
+  if (!uri) return <NotReady size={item.size} opening={opening} onCancel={onClose} />;
+  return (
+    <Message icon="file-text" title={item.name}>
+      <Button label="Show preview" onPress={show} />
+    </Message>
+  );
+}
+
+/** @param {OutsideProps} props Nothing is decrypted until the owner agrees. */
+function InOtherApp({ item, open, onRefused }) {
+  const act = useAction();
+  const dialogs = useDialogs();
+  const { handOut } = useSendOut();
+  const handOver = () =>
+    act('Cannot preview', async () => {
+      await dialogs.confirm({
+        title: 'Open in another app?',
+        message: 'That app gets a copy that is not encrypted, and may keep it.',
+        action: 'Open',
+      });
+      const [copy] = await handOut([item]);
+      let isOpen = false;
+      try {
+        isOpen = await open(copy.uri);
+      } finally {
+        if (!isOpen) copy.release();
+      }
+      if (!isOpen) onRefused();
+    });
+
+  return (
+    <Message icon="file-text" title={item.name} text="This device shows documents of this kind in another app.">
+      <Button label="Open in another app" onPress={handOver} />
+    </Message>
+  );
+}
+
+/**
+ * Office, iWork, RTF, HTML, CSV and text, in the platform's own preview.
+ *
+ * @param {Props} props
+ */
+export function DocumentView(props) {
+  const [isRefused, setIsRefused] = useState(false);
+  const preview = previewFor(props.item);
+  if (!preview || isRefused) return <CannotPreview item={props.item} />;
+  if (preview.way === 'page') return <InPage {...props} {...preview} />;
+  const Outside = preview.way === 'sheet' ? InSheet : InOtherApp;
+  return <Outside {...props} open={preview.open} onRefused={() => setIsRefused(true)} />;
+}

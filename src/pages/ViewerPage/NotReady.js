@@ -1,0 +1,38 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { errorText } from '../../components/errorText';
+import { JobProgress } from '../../components/JobProgress';
+import { Message } from '../../components/Message';
+import { Text } from '../../components/Text';
+
+const SHOW_AFTER = 200;
+
+/**
+ * Stands in for a view until its file is decrypted: progress with Cancel, or why it failed.
+ *
+ * @param {{ size: number, opening: import('./usePlainCopy').Opening, onCancel: () => void }} props
+ */
+export function NotReady({ size, opening: { bytes, error }, onCancel }) {
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(setIsSlow, SHOW_AFTER, true);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (error) return <Message icon="triangle-alert" title="Cannot open" text={errorText(error)} />;
+  if (!isSlow) return null;
+  return (
+    <View style={styles.opening}>
+      <Text variant="strong" centered>
+        Decrypting
+      </Text>
+      <JobProgress label="Decrypting" progress={{ files: 0, totalFiles: 1, bytes, totalBytes: size }} />
+      <Button label="Cancel" look="plain" onPress={onCancel} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  opening: { flex: 1, width: 260, alignSelf: 'center', justifyContent: 'center', gap: 12, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,120 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDialogs } from '../../components/dialogs/DialogProvider';
+import { currentPasswordField } from '../../components/fields';
+import { formatCount } from '../../components/format';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { useAction } from '../../components/useAction';
+import { openLink } from '../../platform/outside';
+import { PdfDocument } from '../../platform/PdfDocument';
+import { VaultError } from '../../vault/errors';
+import { CannotPreview } from './CannotPreview';
+import { NotReady } from './NotReady';
+import { Pill } from './Pill';
+import { usePlainCopy } from './usePlainCopy';
+
+const ZOOM_STEP = 1.5;
+
+/**
+ * The address as it would be opened, or null for anything but a web link.
+ *
+ * @param {string} link
+ */
+function webAddress(link) {
+  try {
+    const { protocol, href } = new URL(link);
+    return protocol === 'http:' || protocol === 'https:' ? href : null;
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * A password being tried. Only the document can judge it, so the prompt waits for `settle`.
+ *
+ * @typedef {{ count: number, password: string, settle?: (error?: VaultError) => void }} Attempt
+ */
+
+/** @param {{ item: import('../../vault/types').Item, onClose: () => void }} props */
+export function PdfView({ item, onClose }) {
+  const dialogs = useDialogs();
+  const act = useAction();
+  const opening = usePlainCopy(item);
+  const pdf = useRef(/** @type {{ zoomBy: (factor: number) => void } | null} */ (null));
+  const [attempt, setAttempt] = useState(/** @type {Attempt} */ ({ count: 0, password: '' }));
+  const [position, setPosition] = useState({ page: 0, pageCount: 0 });
+  const [hasFailed, setHasFailed] = useState(false);
+
+  if (!opening.uri) return <NotReady size={item.size} opening={opening} onCancel={onClose} />;
+  if (hasFailed) return <CannotPreview item={item} />;
+
+  const askPassword = () =>
+    act('Cannot open', () =>
+      dialogs
+        .form({
+          title: 'This PDF has a password',
+          fields: [currentPasswordField()],
+          save: ({ current: password }) =>
+            new Promise((resolve, reject) => {
+              const settle = (/** @type {VaultError | undefined} */ error) =>
+                error ? reject(error) : resolve(undefined);
+              setAttempt(({ count }) => ({ count: count + 1, password, settle }));
+            }),
+        })
+        .catch(onClose),
+    );
+
+  /** @param {'password' | 'unreadable'} cause */
+  function onError(cause) {
+    attempt.settle?.(cause === 'password' ? new VaultError('wrong-password') : undefined);
+    if (cause === 'unreadable') setHasFailed(true);
+    else if (!attempt.settle) askPassword();
+  }
+
+  /** @param {string} link */
+  const confirmLink = (link) =>
+    act('Cannot open the link', async () => {
+      const address = webAddress(link);
+      const content = <Text variant="strong">{address ?? link}</Text>;
+      if (!address)
+        return dialogs.tell({
+          title: 'Cannot open the link',
+          message: 'Only http and https links are opened.',
+          content,
+        });
+      await dialogs.confirm({
+        title: 'Open this link?',
+        message: 'It opens in your browser, outside the vault.',
+        content,
+        action: 'Open',
+      });
+      await openLink(address);
+    });
+
+  return (
+    <View style={styles.fill}>
+      <PdfDocument
+        key={attempt.count}
+        ref={pdf}
+        uri={opening.uri}
+        password={attempt.password}
+        onPage={(page, pageCount) => {
+          attempt.settle?.();
+          setPosition({ page, pageCount });
+        }}
+        onLink={confirmLink}
+        onError={onError}
+      />
+      {position.pageCount > 0 && (
+        <Pill
+          text={`Page ${formatCount(position.page)} of ${formatCount(position.pageCount)}`}
+          before={<IconButton label="Zoom out" icon="zoom-out" onPress={() => pdf.current?.zoomBy(1 / ZOOM_STEP)} />}
+          after={<IconButton label="Zoom in" icon="zoom-in" onPress={() => pdf.current?.zoomBy(ZOOM_STEP)} />}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1, zIndex: 0 } });

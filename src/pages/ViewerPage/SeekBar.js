@@ -1,0 +1,61 @@
+/** @import { GestureResponderEvent } from 'react-native' */
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatClock } from '../../components/format';
+import { TARGET, useColors } from '../../components/theme';
+
+const THUMB = 16;
+
+/** @type {Record<string, number>} Steps for a screen reader's actions and a keyboard's keys. */
+const STEPS = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1 };
+
+/** @param {{ time: number, duration: number, onSeek: (seconds: number) => void }} props */
+export function SeekBar({ time, duration, onSeek }) {
+  const colors = useColors();
+  const [width, setWidth] = useState(1);
+  const left = useRef(0);
+
+  /** @param {number} seconds */
+  const seek = (seconds) => onSeek(Math.min(duration, Math.max(0, seconds)));
+  /** @param {GestureResponderEvent} event */
+  const follow = ({ nativeEvent }) => seek(((nativeEvent.pageX - left.current) / width) * duration);
+  /** @param {string} name */
+  const step = (name) => STEPS[name] && seek(time + STEPS[name] * Math.max(1, duration / 20));
+  const position = duration ? Math.min(1, time / duration) * width : 0;
+
+  return (
+    <View
+      accessible
+      focusable
+      role="slider"
+      aria-label="Position"
+      aria-valuemin={0}
+      aria-valuemax={Math.round(duration)}
+      aria-valuenow={Math.round(time)}
+      aria-valuetext={`${formatClock(time)} of ${formatClock(duration)}`}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
+      onKeyDown={({ nativeEvent }) => step(nativeEvent.key)}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || 1)}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={(event) => {
+        left.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
+        follow(event);
+      }}
+      onResponderMove={follow}
+      style={styles.bar}
+    >
+      <View style={[styles.track, { backgroundColor: colors.line }]}>
+        <View style={[styles.track, { width: position, backgroundColor: colors.accent }]} />
+      </View>
+      <View style={[styles.thumb, { left: position - THUMB / 2, backgroundColor: colors.accent }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flex: 1, height: TARGET, justifyContent: 'center', pointerEvents: 'box-only' },
+  track: { height: 4, borderRadius: 2 },
+  thumb: { position: 'absolute', width: THUMB, height: THUMB, borderRadius: THUMB / 2 },
+});

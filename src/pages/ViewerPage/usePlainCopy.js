@@ -1,0 +1,43 @@
+/** @import { VaultError } from '../../vault/errors' */
+/** @import { Item } from '../../vault/types' */
+import { useEffect, useState } from 'react';
+import { throttle } from '../../components/throttle';
+import { useVault } from '../../components/VaultProvider';
+import { makePlainCopy } from '../../platform/plainCopies';
+import { ignore, toVaultError } from '../../vault/errors';
+import { usualExtension } from '../../vault/fileTypes';
+
+/** @typedef {{ bytes: number, uri?: string, error?: VaultError }} Opening */
+
+/**
+ * Decrypts a file for a view, and wipes the copy when the view goes. Give each file its own component.
+ *
+ * @param {Item} item
+ * @param {{ name?: string, type?: string }} [as] By default the copy has a plain name that no viewer can trip on.
+ * @returns {Opening}
+ */
+export function usePlainCopy(
+  { id, parentId, size, type: ownType },
+  { name = `view.${usualExtension(ownType)}`, type = ownType } = {},
+) {
+  const vault = useVault();
+  const [opening, setOpening] = useState(/** @type {Opening} */ ({ bytes: 0 }));
+  useEffect(() => {
+    const closing = new AbortController();
+    const onBytes = throttle((/** @type {number} */ bytes) =>
+      setOpening((old) => (old.uri || old.error ? old : { bytes })),
+    );
+    const copy = makePlainCopy({ name, size, type }, 'viewed', (target) =>
+      vault.readFile({ id, parentId }, target, { signal: closing.signal, onBytes }),
+    );
+    copy.then(
+      ({ uri }) => setOpening({ bytes: size, uri }),
+      (error) => closing.signal.aborted || setOpening({ bytes: 0, error: toVaultError(error) }),
+    );
+    return () => {
+      closing.abort();
+      copy.then(({ release }) => release(), ignore);
+    };
+  }, [vault, id, parentId, name, size, type]);
+  return opening;
+}

@@ -1,0 +1,61 @@
+import { cp } from 'node:fs/promises';
+import { join } from 'node:path';
+import { transformAsync } from '@babel/core';
+import { defineConfig } from 'vite';
+
+const project = import.meta.dirname;
+
+// These libraries mark functions as worklets, which need their closures listed at build time.
+const WORKLET_USERS = /node_modules[\\/]react-native-(reanimated|worklets|zoom-toolkit|gesture-handler)[\\/].*\.js$/;
+
+/** @type {import('vite').Plugin} */
+const worklets = {
+  name: 'worklets',
+  enforce: 'pre',
+  transform: {
+    filter: { id: WORKLET_USERS },
+    async handler(code, id) {
+      const result = await transformAsync(code, {
+        filename: id,
+        cwd: project,
+        configFile: false,
+        babelrc: false,
+        parserOpts: { plugins: ['jsx'] },
+        plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+      });
+      return result?.code;
+    },
+  },
+};
+
+/** @type {import('vite').Plugin} PDF.js fetches these by name, as documents need them. */
+const pdfResources = {
+  name: 'pdf-resources',
+  async writeBundle({ dir = '' }) {
+    for (const part of ['build/pdf.worker.min.mjs', 'cmaps', 'iccs', 'standard_fonts', 'wasm', 'LICENSE']) {
+      await cp(join(project, 'node_modules/pdfjs-dist', part), join(dir, 'pdfjs', part), { recursive: true });
+    }
+  },
+};
+
+export default defineConfig({
+  root: join(project, 'web'),
+  plugins: [worklets, pdfResources],
+  define: { __DEV__: 'false', global: 'globalThis' },
+  resolve: {
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    extensions: ['.web.js', '.js', '.mjs', '.json'],
+  },
+  worker: { format: 'es' },
+  build: {
+    outDir: join(project, 'dist'),
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 2000,
+    rolldownOptions: {
+      // The icon library asks for it only inside Expo's web runtime.
+      external: ['expo-font'],
+      moduleTypes: { '.js': 'jsx' },
+      transform: { jsx: { runtime: 'automatic' } },
+    },
+  },
+});
