@@ -19,9 +19,14 @@ export const createRecords = () => ({
     const transaction = (await database()).transaction('records', 'readwrite', { durability: 'strict' });
     // The bare store, because a promise for each of many thousand requests would cost more than they do.
     const store = unwrap(transaction).objectStore('records');
-    for (const [key, value] of writes) {
-      if (value) store.put(value, key);
-      else store.delete(key);
+    try {
+      for (const [key, value] of writes) {
+        if (value) store.put(value, key);
+        else store.delete(key);
+      }
+    } catch {
+      // Left alone, it would commit the requests made so far. Now `done` rejects.
+      transaction.abort();
     }
     await transaction.done;
   },

@@ -57,7 +57,7 @@ export function ImageView({ first, current, onChange, onClose }) {
   );
 
   return (
-    <View style={styles.fill} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+    <View testID="gallery" style={styles.fill} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
       {index >= 0 && room.width > 0 && (
         <View style={styles.gallery}>
           <Gallery

@@ -1,0 +1,42 @@
+const standIns = require('./test/standIns/modules.json');
+
+const mapTo = (names) =>
+  Object.fromEntries(names.map((name) => [`^${name}$`, `<rootDir>/test/standIns/${standIns[name]}`]));
+
+const shared = {
+  setupFilesAfterEnv: ['<rootDir>/test/support/afterEnv.js'],
+  roots: ['<rootDir>/test', '<rootDir>/src'],
+};
+
+// Only the module syntax changes, so that functions handed to Chromium stay as they are written.
+const inNode = {
+  ...shared,
+  transform: {
+    '\\.js$': ['babel-jest', { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] }],
+  },
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...inNode,
+      displayName: 'vault',
+      testMatch: ['<rootDir>/test/{vault,phone}/*.test.js'],
+      moduleNameMapper: mapTo(Object.keys(standIns)),
+    },
+    {
+      ...shared,
+      displayName: 'pages',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/test/pages/*.test.js'],
+      moduleNameMapper: mapTo(Object.keys(standIns).filter((name) => name !== 'react-native')),
+      resolver: '<rootDir>/test/support/resolver.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/pageSetup.js'],
+      transformIgnorePatterns: [
+        'node_modules/(?!(.*/)?(@?react-native|@react-navigation|@shopify|standard-navigation))',
+      ],
+    },
+    { ...inNode, displayName: 'browser', testMatch: ['<rootDir>/test/browser/*.test.js'] },
+  ],
+};

@@ -1,0 +1,194 @@
+import { concat, fromBase64, toBase64, utf8 } from '../../src/vault/bytes';
+import { createVault } from '../../src/vault/createVault';
+
+// What the vault relies on from a set of adapters. Each case runs on empty storage, in Node for the phone set
+// and in Chromium for the browser set, and returns plain data for the runner to compare with `expected`.
+// `toFile` turns bytes into a plain file of that platform.
+
+const text = (bytes) => new TextDecoder().decode(bytes);
+const hex = (bytes) => [...bytes].map((byte) => byte.toString(16).padStart(2, '0')).join('');
+const codeOf = (promise) =>
+  promise.then(
+    () => 'no error',
+    (error) => error.code,
+  );
+const pattern = (length) => Uint8Array.from({ length }, (_, index) => index % 251);
+const isPattern = (bytes, length) => bytes.length === length && bytes.every((byte, index) => byte === index % 251);
+const blob = (name, fill = 1) => ({ blob: name, key: toBase64(new Uint8Array(32).fill(fill)) });
+const writes = (values) =>
+  new Map(Object.entries(values).map(([key, value]) => [key, value === null ? null : utf8(value)]));
+const MEMORY = { memory: true };
+
+export const cases = {
+  'records are found by prefix, in order, with empty values and deletes': {
+    async run({ records }) {
+      await records.commit(writes({ 'a/2': 'two', 'a/1': 'one', 'a/3': '', a0: 'no', 'b/1': 'no', 'a/4': 'gone' }));
+      await records.commit(writes({ 'a/1': 'again', 'a/4': null, 'a/never': null }));
+      const found = [...(await records.scan('a/'))].map(([key, value]) => [key, text(value)]);
+      return { found, all: await records.keys(''), none: await records.keys('c') };
+    },
+    expected: {
+      found: [
+        ['a/1', 'again'],
+        ['a/2', 'two'],
+        ['a/3', ''],
+      ],
+      all: ['a/1', 'a/2', 'a/3', 'a0', 'b/1'],
+      none: [],
+    },
+  },
+
+  'records hold any bytes, and thousands go in one commit': {
+    async run({ records }) {
+      const many = Array.from({ length: 5000 }, (_, index) => [`row/${index}`, new Uint8Array(0)]);
+      await records.commit(new Map([...many, ["it's", pattern(300_000)]]));
+      return [(await records.keys('row/')).length, isPattern((await records.scan("it's")).get("it's"), 300_000)];
+    },
+    expected: [5000, true],
+  },
+
+  'a commit that fails changes nothing': {
+    async run({ records }) {
+      await records.commit(writes({ kept: 'old', also: 'old' }));
+      const unstorable = { length: 1, notData() {} };
+      const failed = await records.commit(new Map([...writes({ kept: 'new', also: null }), ['bad', unstorable]])).then(
+        () => false,
+        () => true,
+      );
+      return [failed, [...(await records.scan(''))].map(([key, value]) => `${key}=${text(value)}`)];
+    },
+    expected: [true, ['also=old', 'kept=old']],
+  },
+
+  'the primitives give the published answers': {
+    async run({ crypto }) {
+      const cipher = await crypto.aead(new Uint8Array(32));
+      const [nonce, nothing] = [new Uint8Array(12), new Uint8Array(0)];
+      const sealed = concat(await cipher.seal(nonce, new Uint8Array(16), nothing));
+      return {
+        hkdf: hex(await crypto.hkdf(new Uint8Array(22).fill(11), pattern(13), pattern(250).subarray(240))),
+        pbkdf2: hex(await crypto.pbkdf2(utf8('passwd'), utf8('salt'), 1)),
+        gcm: hex(sealed),
+        opened: hex(await cipher.open(nonce, sealed, nothing)),
+        refused: [
+          await cipher.open(nonce, sealed, utf8('other')),
+          await cipher.open(nonce, sealed.subarray(0, 5), nothing),
+        ],
+      };
+    },
+    // RFC 5869 case 1, RFC 7914 section 11, and case 14 of the GCM specification.
+    expected: {
+      hkdf: '3cb25f25faacd57a90434f64d0362f2a2d2d0a90cf1a5a4c5db02d56ecc4c5bf',
+      pbkdf2: '55ac046e56e3089fec1691c22544b605f94185216dde0465e68b9d57c20dacbc',
+      gcm: 'cea7403d4d606b6e074ec5d3baf39d18d0d1c8a799996bf0265b98b5d48ab919',
+      opened: '00'.repeat(16),
+      refused: [null, null],
+    },
+  },
+
+  'the secret is missing, then kept, and tells when it is not the right one': {
+    async run({ secret }) {
+      const missing = await codeOf(secret.open(async () => true));
+      const derived = async (derive) => hex(await derive(utf8('salt'), utf8('info')));
+      const first = await derived(await secret.create());
+      const same = first === (await derived(await secret.open(async () => true)));
+      const renewed = first !== (await derived(await secret.create()));
+      return [missing, same, renewed, await codeOf(secret.open(async () => false))];
+    },
+    expected: ['secret-missing', true, true, 'secret-wrong'],
+  },
+
+  'content goes from a file to a blob, to another blob, and back': {
+    async run({ files }, toFile) {
+      const results = [];
+      for (const size of [0, 1, 262_088, 3_000_000]) {
+        const stored = await files.transfer({ file: toFile(pattern(size)), size }, blob(`a${size}`));
+        await files.transfer(blob(`a${size}`), blob(`b${size}`, 2));
+        results.push(
+          stored.size === size && isPattern((await files.transfer(blob(`b${size}`, 2), MEMORY)).output, size),
+        );
+      }
+      return results;
+    },
+    expected: [true, true, true, true],
+  },
+
+  'a transfer names why it failed': {
+    async run({ files }, toFile) {
+      await files.transfer({ bytes: pattern(10) }, blob('a'));
+      const controller = new AbortController();
+      const cancelled = codeOf(
+        files.transfer({ file: toFile(new Uint8Array(30e6)) }, blob('c'), { signal: controller.signal }),
+      );
+      controller.abort();
+      return [
+        await codeOf(files.transfer(blob('missing'), MEMORY)),
+        await codeOf(files.transfer(blob('a', 2), MEMORY)),
+        await codeOf(files.transfer({ ...blob('a'), size: 11 }, MEMORY)),
+        await codeOf(files.transfer({ file: toFile(pattern(10)), size: 9 }, blob('b'))),
+        await cancelled,
+        await codeOf(files.remove(['b', 'c'])),
+      ];
+    },
+    expected: ['file-damaged', 'file-damaged', 'file-damaged', 'size-changed', 'cancelled', 'no error'],
+  },
+
+  'many transfers can run at once, from one blob too': {
+    async run({ files }) {
+      await files.transfer({ bytes: pattern(600_000) }, blob('a'));
+      const copies = Array.from({ length: 20 }, (_, index) => files.transfer(blob('a'), blob(`copy${index}`)));
+      return [...new Set((await Promise.all(copies)).map(({ size }) => size))];
+    },
+    expected: [600_000],
+  },
+
+  'only blobs count against being empty, and removing twice is harmless': {
+    async run({ files }) {
+      await files.setReserve(1024);
+      const states = [await files.isEmpty()];
+      await files.transfer({ bytes: pattern(1) }, blob('a'));
+      await files.flush();
+      states.push(await files.isEmpty());
+      await files.remove(['a', 'never']);
+      await files.remove(['a']);
+      await files.setReserve(0);
+      await files.setReserve(0);
+      return [...states, await files.isEmpty(), (await files.freeSpace()) > 1e8];
+    },
+    expected: [true, false, true, true],
+  },
+
+  'what is no picture or video makes no thumbnail': {
+    run: ({ files }, toFile) =>
+      Promise.all(
+        ['image', 'video'].map((kind) =>
+          files.makeThumbnail(toFile(fromBase64('AAAA')), kind).then(
+            () => 'made',
+            () => 'refused',
+          ),
+        ),
+      ),
+    expected: ['refused', 'refused'],
+  },
+
+  'a vault made on them opens again': {
+    async run(adapters, toFile) {
+      const first = createVault(adapters);
+      await first.start();
+      await first.setUp('1234');
+      const folderId = await first.createFolder('root', 'Ünï');
+      await first.importFiles(folderId, [{ name: '🎉.bin', size: 5, open: async () => toFile(pattern(5)) }]);
+      await first.setFolderPassword(folderId, { next: 'secret' });
+      await first.settled();
+
+      const second = createVault(adapters);
+      await second.start();
+      await second.unlock('1234');
+      const shut = await codeOf(second.list(folderId));
+      await second.openFolder(folderId, 'secret');
+      await second.settled();
+      return [shut, (await second.list(folderId)).items.map(({ name, size }) => [name, size])];
+    },
+    expected: ['folder-locked', [['🎉.bin', 5]]],
+  },
+};

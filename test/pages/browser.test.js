@@ -1,0 +1,125 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { codedError, phone } from '../standIns/phone';
+import {
+  control,
+  fill,
+  ownFile,
+  press,
+  pressBackButton,
+  sees,
+  setAppState,
+  show,
+  tap,
+  until,
+} from '../support/phoneApp';
+import { failsWith, photo, TestVault } from '../support/TestVault';
+
+let app;
+beforeEach(async () => (app = await TestVault.create()));
+
+test('a full import ends with the note on originals, and what the picker held back', async () => {
+  phone.choose = async () => [ownFile('IMG_1.jpg', photo('one'))];
+  await show(app);
+  await press('Import from library');
+  await sees('1 of 1 imported');
+  await sees(/originals are still in your photo library.*Live Photo/);
+  await control('button', /^IMG_1.jpg, JPG, 5 bytes/);
+  expect((await screen.findByTestId('picture')).props).toMatchObject({
+    cachePolicy: 'none',
+    source: { uri: expect.stringMatching(/^data:/) },
+  });
+  await until(() => expect(phone.awakeTags.size).toBe(0));
+});
+
+test('a partial import names the failed file and its cause, and does not invite deleting originals', async () => {
+  phone.freeSpace = 100_000_100;
+  phone.choose = async () => [ownFile('small'), ownFile('large', 'x'.repeat(2000))];
+  await show(app);
+  await press('Import files');
+  await sees('1 of 2 imported');
+  await sees('large');
+  await sees(/Not enough free space. Free up 1.9 KB/);
+  expect(screen.queryByText(/delete them/)).toBeNull();
+});
+
+test('denied access to photos is explained, with a way to the system’s settings', async () => {
+  phone.choose = () => Promise.reject(codedError('ERR_USER_REJECTED_PERMISSIONS'));
+  await show(app);
+  await press('Import from library', 'Open settings');
+  await until(() => expect(Linking.openSettings).toHaveBeenCalled());
+});
+
+test('files picked after the lock fired arrive once, after the pass key and their folder’s password', async () => {
+  await app.add('Safe/');
+  await app.lockFolder('Safe', 'secret');
+  let finishPicking;
+  phone.choose = () => new Promise((resolve) => (finishPicking = resolve));
+  await show(app);
+  await press(/^Safe/);
+  await fill({ Password: 'secret' });
+  await press('OK');
+  await control('heading', 'Safe');
+  await press('Import files');
+
+  await setAppState('background');
+  expect(app.status.phase).toBe('unlocked');
+  await act(() => app.clock.advance(301_000));
+  await setAppState('active');
+  await act(async () => finishPicking([ownFile('late.txt')]));
+  await press('1', '2', '3', '4', 'Unlock');
+  await fill({ Password: 'secret' });
+  await press('OK');
+
+  await sees('1 of 1 imported');
+  await failsWith(app.names('Safe'), 'folder-locked');
+  await act(() => app.open('Safe', 'secret'));
+  expect(await app.names('Safe')).toEqual(['late.txt']);
+});
+
+test('the names of files that failed to reach a locked folder show only inside it', async () => {
+  await app.add('Safe/');
+  await app.lockFolder('Safe', 'secret');
+  phone.choose = async () => [ownFile('scan.pdf')];
+  phone.freeSpace = 0;
+  await show(app);
+  await press(/^Safe/);
+  await fill({ Password: 'secret' });
+  await press('OK');
+  await control('heading', 'Safe');
+  await press('Import files');
+  await sees('scan.pdf');
+  await press('Back');
+  await sees(/Open the locked folder to see which/);
+  expect(screen.queryByText('scan.pdf', { includeHiddenElements: true })).toBeNull();
+});
+
+test('Android’s back button closes a sheet, ends Select mode, then goes up one level, even from a search', async () => {
+  await app.add('A/', 'A/B/', 'A/B/C/', 'A/B/C/file');
+  await show(app, 'android');
+  await tap('switch', 'All folders');
+  await fill({ Search: 'c' });
+  await press(/^C, folder.*in Vault › A › B$/, 'Actions for file');
+  await control('button', 'Rename');
+  await pressBackButton();
+  await fireEvent(await control('button', /^file/), 'longPress');
+  await sees('1 selected');
+  await pressBackButton();
+  await control('heading', 'C');
+  await pressBackButton();
+  expect(await control('heading', 'B')).toBeOnTheScreen();
+  expect(phone.switcherProtection).toBe('secure window');
+});
+
+test('Share hands over the files of a selection under their own names', async () => {
+  await app.add('A/', 'A/a [1].txt', 'b.txt');
+  await show(app);
+  await sees('b.txt');
+  await press('Select', 'Select all', 'Share');
+  await until(() =>
+    expect(phone.shared).toEqual([
+      { name: 'a [1].txt', text: 'content of a [1].txt' },
+      { name: 'b.txt', text: 'content of b.txt' },
+    ]),
+  );
+});

@@ -1,0 +1,66 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { phone } from '../standIns/phone';
+import { control, fill, press, sees, setAppState, show, tap, until } from '../support/phoneApp';
+import { TestVault } from '../support/TestVault';
+
+test('set-up warns, checks each field, and leads to an empty Browser', async () => {
+  phone.reset();
+  await show(await new TestVault().launch());
+  await sees(/There is no recovery/);
+  await sees(/not in the phone’s backups/);
+
+  await fill({ 'Pass key': '12', 'Repeat pass key': '13' });
+  await press('Save');
+  await sees('A pass key is 4 to 8 digits.');
+  await sees('The pass keys do not match.');
+
+  await fill({ 'Pass key': '1234', 'Repeat pass key': '1234', Hint: 'counting' });
+  await press('Save');
+  await sees('No files yet');
+  await press('Lock now');
+  expect(await sees('Hint: counting')).toBeOnTheScreen();
+});
+
+test('a vault that cannot be opened says why and offers no set-up', async () => {
+  const app = await TestVault.create();
+  await app.restart({ meanwhile: () => phone.keychain.clear() });
+  await show(app);
+  await sees(/The device secret that protects this vault is missing/);
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+});
+
+test('the switcher gets a cover, leaving locks and closes a prompt, and a hardware keyboard unlocks', async () => {
+  const app = await TestVault.create();
+  await app.add('diary.txt');
+  await show(app);
+  await press('Actions for diary.txt', 'Info');
+  expect(phone.switcherProtection).toBe('blur');
+
+  await setAppState('inactive');
+  await control('img', 'Vault hidden');
+  expect(app.status.phase).toBe('unlocked');
+  await setAppState('background');
+  await setAppState('active');
+  await sees('Enter your pass key');
+  expect(screen.queryByText(/diary/, { includeHiddenElements: true })).toBeNull();
+
+  const keyboard = screen.getByTestId('hardware-digits', { includeHiddenElements: true });
+  await fireEvent.changeText(keyboard, '12x34');
+  await fireEvent(keyboard, 'submitEditing');
+  await sees('diary.txt');
+});
+
+test('Settings turns the app lock off only with the key, and remembers the delay', async () => {
+  const app = await TestVault.create();
+  await show(app);
+  await press('Settings');
+  await tap('radio', 'After 5 minutes');
+  await tap('switch', 'App lock');
+  await fill({ 'Pass key': '9999' });
+  await press('OK');
+  await sees('Wrong pass key.');
+  await fill({ 'Pass key': '1234' });
+  await press('OK');
+  await until(() => expect(screen.getByRole('switch', { name: 'App lock' })).not.toBeChecked());
+  expect(app.status).toMatchObject({ hasPassKey: false, settings: { autoLockSeconds: 300 } });
+});

@@ -1,0 +1,21 @@
+import { randomUUID } from 'node:crypto';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { cases } from '../contract/cases';
+import { phone } from '../standIns/phone';
+import { fileUri } from '../standIns/uris';
+
+function toFile(bytes) {
+  const path = join(phone.outside, randomUUID());
+  writeFileSync(path, bytes);
+  return fileUri(path);
+}
+
+describe.each(['ios', 'android'])('the phone adapters on %s', (os) => {
+  test.each(Object.keys(cases))('%s', async (name) => {
+    phone.reset(os);
+    jest.resetModules();
+    const { createAdapters } = require('../../src/platform/adapters');
+    expect(await cases[name].run(createAdapters(), toFile)).toEqual(cases[name].expected);
+  });
+});

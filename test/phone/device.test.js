@@ -1,0 +1,172 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, readFileSync, truncateSync, utimesSync, writeFileSync } from 'node:fs';
+import { basename, dirname, join } from 'node:path';
+import { codedError, phone } from '../standIns/phone';
+import { pathOf } from '../standIns/uris';
+import { hashFiles, readFiles, sha256 } from '../support/disk';
+
+// Pickers, Save a copy and temporary plaintext, on the phone adapters.
+
+describe.each(['ios', 'android'])('on %s', (os) => {
+  let app, kit;
+  beforeEach(async () => {
+    phone.reset(os);
+    jest.resetModules();
+    kit = {
+      ...require('../support/TestVault'),
+      ...require('../../src/platform/pickers'),
+      ...require('../../src/platform/destination'),
+      ...require('../../src/platform/plainCopies'),
+    };
+    app = await kit.TestVault.create();
+  });
+
+  function own(name, content = `content of ${name}`) {
+    const path = join(phone.outside, name);
+    mkdirSync(dirname(path), { recursive: true });
+    writeFileSync(path, content);
+    return path;
+  }
+
+  const plaintextLeft = () => [...readFiles(phone.app).keys()].filter((path) => !path.includes('Vault/'));
+
+  function pick(picker, paths) {
+    phone.choose = async () => paths;
+    return kit.pickSources(picker);
+  }
+
+  async function saveCopy(...paths) {
+    const place = join(phone.outside, 'saved');
+    mkdirSync(place, { recursive: true });
+    phone.choose = async () => [place];
+    return { place, report: await app.vault.exportItems(await app.refs(...paths), await kit.pickDestination('many')) };
+  }
+
+  test('the vault is out of backups and file sharing, and its secret stays on this device', () => {
+    expect(existsSync(join(phone.vault, 'records.db'))).toBe(true);
+    if (os === 'ios') expect([phone.excludedFromBackup, readdirSync(phone.documents)]).toEqual([[phone.vault], []]);
+    const entry = {
+      username: 'vault',
+      password: expect.any(String),
+      accessible: 'AccessibleWhenUnlockedThisDeviceOnly',
+    };
+    expect([...phone.keychain.values()]).toEqual([entry, entry]);
+  });
+
+  test('files arrive unchanged and dated, from pipes too; originals stay and copies go', async () => {
+    const paths = [
+      own('a [1] 100%.txt'),
+      own('empty', ''),
+      own('cloud/piped'),
+      own('cloud/piped empty', ''),
+      own('cache/mine'),
+    ];
+    utimesSync(paths[0], 1e9, 1e9);
+    const picked = await pick('files', paths);
+    expect(await app.vault.importFiles('root', picked.sources)).toMatchObject({ imported: 5, failures: [] });
+    picked.release();
+    await kit.wipePlaintext();
+
+    for (const path of paths) expect(await app.read(basename(path))).toEqual(readFileSync(path));
+    expect((await app.find('a [1] 100%.txt')).modifiedAt).toBe(1e12);
+    expect(plaintextLeft()).toEqual([]);
+  });
+
+  test('photos and videos keep their bytes, names and dates, and what the picker holds back is named', async () => {
+    const paths = [own('IMG_1.jpg', kit.photo('one')), own('unnamed.mov', 'ftyp')];
+    const { sources, heldBack } = await pick('library', paths);
+    await app.vault.importFiles('root', sources);
+
+    expect(heldBack).toEqual([os === 'ios' ? 'motion' : 'location']);
+    expect(await app.read('IMG_1.jpg')).toEqual(kit.photo('one'));
+    expect(await app.find('IMG_1.jpg')).toMatchObject({
+      modifiedAt: new Date(2021, 2, 4, 5, 6, 7).getTime(),
+      hasThumbnail: true,
+    });
+    expect(await app.find('Untitled.mov')).toMatchObject({ kind: 'video', hasThumbnail: true });
+    expect(plaintextLeft()).toEqual([]);
+  });
+
+  test('a cancelled picker is no error, and a denied one names its cause', async () => {
+    for (const picker of ['files', 'library']) expect((await pick(picker, null)).sources).toEqual([]);
+    expect(await kit.pickDestination('file')).toBeNull();
+    phone.choose = () => Promise.reject(codedError('ERR_USER_REJECTED_PERMISSIONS'));
+    await kit.failsWith(kit.pickSources('library'), 'permission-denied');
+  });
+
+  test('a wipe takes viewed copies and caches, but spares a waiting import and a copy just handed over', async () => {
+    await app.add('a [1]|%.txt');
+    const item = await app.find('a [1]|%.txt');
+    const copy = (purpose) => kit.makePlainCopy(item, purpose, (target) => app.vault.readFile(item, target));
+    const [viewed, handed] = [pathOf((await copy('viewed')).uri), pathOf((await copy('handed')).uri)];
+    expect([basename(viewed), readFileSync(viewed, 'utf8')]).toEqual([item.name, `content of ${item.name}`]);
+    writeFileSync(join(phone.cache, 'a library’s cache'), 'x');
+    const picked = await pick('library', [own('waiting.jpg')]);
+
+    await kit.wipePlaintext();
+    expect([existsSync(viewed), existsSync(handed)]).toEqual([false, true]);
+    expect(await app.vault.importFiles('root', picked.sources)).toMatchObject({ imported: 1 });
+
+    picked.release();
+    const longAgo = Date.now() / 1000 - 601;
+    utimesSync(handed, longAgo, longAgo);
+    await kit.wipePlaintext();
+    expect(plaintextLeft()).toEqual([]);
+  });
+
+  test('a file damaged near its end leaves no partial copy anywhere', async () => {
+    await app.vault.importFiles('root', [kit.source('bad', randomBytes(5e6))]);
+    truncateSync(kit.blobPath(kit.blobNames()[0]), 4.9e6);
+    await app.add('good');
+    const item = await app.find('bad');
+
+    await kit.failsWith(
+      kit.makePlainCopy(item, 'viewed', (target) => app.vault.readFile(item, target)),
+      'file-damaged',
+    );
+    const { place, report } = await saveCopy('bad', 'good');
+
+    expect(report).toMatchObject({ saved: 1, total: 2, failures: [{ name: 'bad', error: { code: 'file-damaged' } }] });
+    expect([readdirSync(place), plaintextLeft()]).toEqual([['good'], []]);
+  });
+
+  test('Save a copy replaces nothing, stays inside its place, and reports names that it had to change', async () => {
+    const long = `${'é'.repeat(200)}.txt`;
+    await app.add('taken.txt', '../', '../inside', long, 'back\\slash', 'what?.txt');
+    own('saved/Taken.txt', 'theirs');
+    const { place, report } = await saveCopy('taken.txt', '..', long, 'back\\slash', 'what?.txt');
+
+    const short = `${'é'.repeat(125)}.txt`;
+    const slash = os === 'android' ? 'back_slash' : 'back\\slash';
+    expect([...readFiles(place).keys()].sort()).toEqual(
+      ['Taken.txt', '__/inside', slash, 'taken (2).txt', 'what?.txt', short].sort(),
+    );
+    expect(readFileSync(join(place, 'Taken.txt'), 'utf8')).toBe('theirs');
+    expect(report.renamed.map(({ to }) => to)).toEqual([
+      'taken (2).txt',
+      '__',
+      short,
+      ...(os === 'android' ? [slash] : []),
+    ]);
+  });
+
+  test('a tree of 800 files comes out identical to what went in', async () => {
+    const expected = {};
+    await app.lockFolder('Private', 'secret');
+    await app.open('Private', 'secret');
+    await app.add('A/', 'A/B/', 'A/B/日本語/', 'Empty/');
+    for (const folder of ['', 'A/', 'A/B/', 'A/B/日本語/', 'Private/']) {
+      const files = Array.from({ length: 160 }, (_, index) => [`file ${index} 🎉.bin`, randomBytes(index ** 2)]);
+      await app.vault.importFiles(
+        await app.id(folder),
+        files.map((file) => kit.source(...file)),
+      );
+      for (const [name, bytes] of files) expected[folder + name] = sha256(bytes);
+    }
+    const { place, report } = await saveCopy(...(await app.names()));
+
+    expect(report).toMatchObject({ saved: 800, total: 800, folders: 5, failures: [], renamed: [] });
+    expect(hashFiles(place)).toEqual(expected);
+    expect(readdirSync(join(place, 'Empty'))).toEqual([]);
+  });
+});

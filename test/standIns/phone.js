@@ -1,0 +1,90 @@
+import { existsSync, mkdirSync, mkdtempSync, readdirSync, rmSync, truncateSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
+
+// The device behind every stand-in: real files and real SQLite in a temporary directory. Each stand-in
+// follows its native module's source as far as the app relies on it, quirks included.
+
+class Phone {
+  os = 'ios';
+  databases = [];
+
+  /** The space in the path catches code that forgets to escape one. */
+  get home() {
+    return (this.directory ??= mkdtempSync(join(tmpdir(), 'vault phone-')));
+  }
+
+  get app() {
+    return join(this.home, this.os === 'ios' ? 'Application/0A1B2C3D' : 'data/app.privatefilevault');
+  }
+
+  get documents() {
+    return join(this.app, this.os === 'ios' ? 'Documents' : 'files');
+  }
+
+  get cache() {
+    return join(this.app, this.os === 'ios' ? 'Library/Caches' : 'cache');
+  }
+
+  get vault() {
+    return join(this.app, this.os === 'ios' ? 'Library' : 'files', 'Vault');
+  }
+
+  /** Where the owner's own files lie, outside the app. */
+  get outside() {
+    return join(this.home, 'outside');
+  }
+
+  /** A newly installed app. The vault's directories stay if they exist, since the adapters make them once. */
+  reset(os = this.os) {
+    this.restart();
+    const blobs = join(this.vault, 'blobs');
+    const keepsDirectories = os === this.os && existsSync(blobs);
+    for (const name of readdirSync(this.home)) rmSync(join(this.home, name), { recursive: true });
+    this.os = os;
+    for (const path of [this.documents, this.cache, this.outside]) mkdirSync(path, { recursive: true });
+    if (keepsDirectories) mkdirSync(blobs, { recursive: true });
+    Object.assign(this, {
+      keychain: new Map(),
+      freeSpace: 50e9,
+      excludedFromBackup: [],
+      awakeTags: new Set(),
+      switcherProtection: null,
+      shared: [],
+      previewed: [],
+      canPreview: true,
+      /** What the owner does in the next system picker: resolve with paths, with null to cancel, or reject. */
+      choose: async () => null,
+    });
+  }
+
+  /** Ends the app's process. After a power cut, what was not flushed is gone too. */
+  restart({ powerCut = false } = {}) {
+    for (const database of this.databases.splice(0)) database.close();
+    if (powerCut) {
+      for (const path of this.unflushedData) if (existsSync(path)) truncateSync(path, 0);
+      for (const path of this.unflushedNames) rmSync(path, { force: true });
+    }
+    this.unflushedData = new Set();
+    this.unflushedNames = new Set();
+    /** Called before every native write, so that a test can make it fail. */
+    this.beforeWrite = () => {};
+    this.afterCommit = () => {};
+  }
+
+  flushed(path) {
+    this.unflushedData.delete(path);
+    for (const name of this.unflushedNames) if (dirname(name) === path) this.unflushedNames.delete(name);
+  }
+
+  remove() {
+    this.restart();
+    if (this.directory) rmSync(this.directory, { recursive: true, force: true });
+    this.directory = undefined;
+  }
+}
+
+/** Global, so that it outlives the module resets that stand for a new process. */
+export const phone = (globalThis.phone ??= new Phone());
+
+export const codedError = (code, message = code) => Object.assign(new Error(message), { code });

@@ -1,0 +1,1 @@
+export const fromByteArray = (bytes) => Buffer.from(bytes).toString('base64');

@@ -1,0 +1,203 @@
+import { randomUUID } from 'node:crypto';
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { createAdapters } from '../../src/platform/adapters';
+import { createVault } from '../../src/vault/createVault';
+import { phone } from '../standIns/phone';
+import { fileUri } from '../standIns/uris';
+
+export const PASS_KEY = '1234';
+
+/** Time moves only when a test says so. */
+export class TestClock {
+  wall = Date.UTC(2026, 0, 1);
+  elapsed = 0;
+  timers = new Set();
+
+  now = () => this.wall;
+  ticks = () => this.elapsed;
+
+  after = (milliseconds, callback) => {
+    const timer = { at: this.elapsed + milliseconds, callback };
+    this.timers.add(timer);
+    return () => this.timers.delete(timer);
+  };
+
+  advance(milliseconds) {
+    this.wall += milliseconds;
+    this.elapsed += milliseconds;
+    for (const timer of [...this.timers]) if (timer.at <= this.elapsed && this.timers.delete(timer)) timer.callback();
+  }
+}
+
+/** A real file outside the app, offered for import. */
+export function source(name, content = `content of ${name}`, fields = {}) {
+  const path = join(phone.outside, randomUUID());
+  writeFileSync(path, content);
+  return {
+    name,
+    size: Buffer.byteLength(content),
+    type: null,
+    modifiedAt: null,
+    open: async () => fileUri(path),
+    ...fields,
+  };
+}
+
+/** Content that the stand-in decoder takes for a photo. */
+export const photo = (text) => Buffer.concat([Buffer.from([0xff, 0xd8]), Buffer.from(text, 'latin1')]);
+
+/** A source that holds its import until `proceed` is called. */
+export function heldSource(name) {
+  const plain = source(name);
+  const held = { ...plain };
+  const gate = new Promise((resolve) => (held.proceed = resolve));
+  held.reached = new Promise((resolve) => (held.open = () => (resolve(), gate.then(plain.open))));
+  return held;
+}
+
+export const blobPath = (name) => join(phone.vault, 'blobs', name);
+export const blobNames = () => readdirSync(blobPath('')).sort();
+export const failsWith = (promise, code) => expect(promise).rejects.toMatchObject({ code });
+
+/** The real vault on the real phone adapters, with ways to name items by path. */
+export class TestVault {
+  clock = new TestClock();
+
+  /** A new install with a pass key, unlocked. */
+  static async create(passKey = PASS_KEY) {
+    phone.reset();
+    const app = await new TestVault().launch();
+    await app.vault.setUp(passKey);
+    await app.vault.settled();
+    return app;
+  }
+
+  async launch() {
+    this.adapters = { ...createAdapters(), clock: this.clock };
+    this.vault = createVault(this.adapters);
+    await this.vault.start();
+    await this.vault.settled();
+    return this;
+  }
+
+  get status() {
+    return this.vault.getStatus();
+  }
+
+  async restart({ passKey = PASS_KEY, powerCut = false, meanwhile } = {}) {
+    await this.vault.settled();
+    phone.restart({ powerCut });
+    meanwhile?.();
+    await this.launch();
+    if (passKey && this.status.phase === 'locked') await this.vault.unlock(passKey);
+  }
+
+  async find(path) {
+    let item = { id: 'root' };
+    for (const name of path.split('/').filter(Boolean)) {
+      item = (await this.vault.list(item.id)).items.find((child) => child.name === name);
+      if (!item) throw new Error(`No item at ${path}`);
+    }
+    return item;
+  }
+
+  async id(path) {
+    return (await this.find(path)).id;
+  }
+
+  refs(...paths) {
+    return Promise.all(paths.map((path) => this.find(path)));
+  }
+
+  async names(path = '') {
+    return (await this.vault.list(await this.id(path))).items.map((item) => item.name).sort();
+  }
+
+  /** Makes folders, named with a final slash, and files. Parents come first. */
+  async add(...paths) {
+    for (const path of paths) {
+      const [, parent, name, slash] = /^(.*?)([^/]+)(\/?)$/.exec(path);
+      const parentId = await this.id(parent);
+      if (slash) await this.vault.createFolder(parentId, name);
+      else await this.vault.importFiles(parentId, [source(name, name.endsWith('.jpg') ? photo(name) : undefined)]);
+    }
+  }
+
+  async lockFolder(path, password) {
+    await this.vault.setFolderPassword(await this.id(path), { next: password });
+  }
+
+  async open(path, password) {
+    await this.vault.openFolder(await this.id(path), password);
+  }
+
+  async read(item) {
+    const path = join(phone.outside, randomUUID());
+    writeFileSync(path, '');
+    try {
+      await this.vault.readFile(typeof item === 'string' ? await this.find(item) : item, fileUri(path));
+      return readFileSync(path);
+    } finally {
+      rmSync(path);
+    }
+  }
+
+  /**
+   * Everything in the vault by path: a file's content, and for a folder its password or null. It also checks
+   * that no locked folder opens without one, and that every count is right.
+   */
+  async dump(passwordsFor = () => []) {
+    const all = {};
+    this.blobsRead = 0;
+    const walk = async (folderId, path) => {
+      const { items, damaged } = await this.vault.list(folderId);
+      expect(damaged).toBe(false);
+      let files = 0;
+      for (const item of items) {
+        const here = path + item.name;
+        if (item.kind !== 'folder') {
+          all[here] = (await this.read(item)).toString('latin1');
+          if (item.hasThumbnail) await this.vault.readThumbnail(item);
+          this.blobsRead += item.hasThumbnail ? 2 : 1;
+          files += 1;
+          continue;
+        }
+        all[`${here}/`] = item.lock === 'locked' ? await this.tryPasswords(item, passwordsFor(here)) : null;
+        const below = item.lock === 'unset' ? 0 : await walk(item.id, `${here}/`);
+        expect(item.fileCount).toBe(below);
+        files += below;
+      }
+      return files;
+    };
+    await this.vault.visit('root');
+    await walk('root', '');
+    await this.vault.visit('root');
+    return all;
+  }
+
+  async tryPasswords(folder, passwords) {
+    await failsWith(this.vault.list(folder.id), 'folder-locked');
+    for (const password of passwords) {
+      if (
+        await this.vault.openFolder(folder.id, password).then(
+          () => true,
+          () => false,
+        )
+      )
+        return password;
+    }
+    throw new Error(`No password opens ${folder.name}`);
+  }
+
+  /** A `dump` that also checks that the blobs it read, the live rows and the blobs on disk are the same. */
+  async audit(passwordsFor) {
+    const all = await this.dump(passwordsFor);
+    await this.vault.settled();
+    const rows = await this.adapters.records.keys('blob/');
+    expect(rows.filter((row) => !row.startsWith('blob/live/'))).toEqual([]);
+    expect(blobNames()).toEqual(rows.map((row) => row.split('/')[3]).sort());
+    expect(rows).toHaveLength(this.blobsRead);
+    return all;
+  }
+}

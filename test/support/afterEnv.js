@@ -1,0 +1,14 @@
+import { phone } from '../standIns/phone';
+import { removeTemporaryDirectories } from './disk';
+
+// The app's long timers, such as the wipe after ten minutes, must not keep a finished test file alive.
+const { setTimeout: schedule } = globalThis;
+globalThis.setTimeout = (callback, delay, ...rest) => {
+  const timer = schedule(callback, delay, ...rest);
+  return delay >= 10_000 ? timer.unref() : timer;
+};
+
+afterAll(() => {
+  phone.remove();
+  removeTemporaryDirectories();
+});

@@ -1,0 +1,39 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { chromium } from 'playwright-core';
+
+export function findChromium() {
+  const names = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome.exe'];
+  const onPath = process.env.PATH.split(delimiter).flatMap((directory) => names.map((name) => join(directory, name)));
+  const found = [process.env.CHROMIUM ?? '', ...onPath].find((path) => existsSync(path));
+  if (found) return found;
+  throw new Error(
+    'Chromium is not on PATH. Install it (Debian: "sudo apt-get install chromium"), or set CHROMIUM to the path of Chromium or Chrome.',
+  );
+}
+
+/** Starts the package's own command on a free port. */
+export async function serveApp() {
+  const server = spawn(process.execPath, ['bin/serve.mjs'], {
+    env: { ...process.env, PORT: '0' },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const [line] = await once(server.stdout, 'data');
+  return { url: /http\S+/.exec(line)[0], stop: () => server.kill() };
+}
+
+export const PORTRAIT = { width: 390, height: 844 };
+export const LANDSCAPE = { width: 844, height: 390 };
+
+/** A browser whose storage lies in `profile`, and so outlives it. */
+export const launchChromium = (profile, options = {}) =>
+  chromium.launchPersistentContext(profile, {
+    executablePath: findChromium(),
+    args: ['--disable-quic'],
+    viewport: PORTRAIT,
+    locale: 'en-GB',
+    hasTouch: true,
+    ...options,
+  });

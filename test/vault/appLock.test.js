@@ -1,0 +1,154 @@
+import { phone } from '../standIns/phone';
+import { failsWith, PASS_KEY, TestVault } from '../support/TestVault';
+
+let app;
+beforeEach(async () => (app = await TestVault.create()));
+
+const failTimes = async (count) => {
+  for (let index = 0; index < count; index++) await failsWith(app.vault.unlock('0000'), 'wrong-pass-key');
+};
+
+test('the vault starts locked, and shows nothing until the right pass key', async () => {
+  await app.add('a.txt');
+  await app.restart({ passKey: null });
+  await failsWith(app.vault.list('root'), 'app-locked');
+  await failTimes(1);
+  await app.vault.unlock(PASS_KEY);
+  expect(await app.names()).toEqual(['Private', 'a.txt']);
+});
+
+test('a read that a lock overtakes gives nothing', async () => {
+  const listing = app.vault.list('root');
+  app.vault.lock();
+  await failsWith(listing, 'app-locked');
+});
+
+test.each(['123', '123456789', '12a4', '', '١٢٣٤'])('%j is no pass key', (next) =>
+  failsWith(app.vault.setPassKey({ current: PASS_KEY, next }), 'pass-key-form'),
+);
+
+test('a hint cannot give the pass key away', () =>
+  failsWith(app.vault.setPassKey({ current: PASS_KEY, next: '2468', hint: 'it is 2 4 6 8' }), 'hint-reveals-key'));
+
+test('changing the pass key, and turning the lock off, need the old key', async () => {
+  await failsWith(app.vault.setPassKey({ current: '9999', next: null }), 'wrong-pass-key');
+  await app.vault.setPassKey({ current: PASS_KEY, next: '87654321', hint: 'down' });
+  await app.restart({ passKey: null });
+  expect(app.status.hint).toBe('down');
+  await failsWith(app.vault.unlock(PASS_KEY), 'wrong-pass-key');
+  await app.vault.unlock('87654321');
+
+  await app.vault.setPassKey({ current: '87654321', next: null });
+  await app.restart({ passKey: null });
+  expect(app.status).toMatchObject({ phase: 'unlocked', hasPassKey: false, hint: '' });
+});
+
+describe('the lock-out', () => {
+  beforeEach(() => app.vault.lock());
+
+  test('starts at five wrong tries with 30 s, doubles to 15 min, and refuses even the right key', async () => {
+    await failTimes(4);
+    const waits = [];
+    while (waits.length < 7) {
+      await failTimes(1);
+      waits.push(app.vault.waitLeft('root') / 1000);
+      app.clock.advance(app.vault.waitLeft('root') - 1);
+      await failsWith(app.vault.unlock(PASS_KEY), 'locked-out');
+      app.clock.advance(1);
+    }
+    expect(waits).toEqual([30, 60, 120, 240, 480, 900, 900]);
+    await app.vault.unlock(PASS_KEY);
+    await app.restart({ passKey: null });
+    await failTimes(4);
+    expect(app.vault.waitLeft('root')).toBe(0);
+  });
+
+  test('is not shortened by a restart or a changed clock', async () => {
+    await failTimes(5);
+    app.clock.wall += 1e9;
+    expect(app.vault.waitLeft('root')).toBe(30_000);
+    await app.restart({ passKey: null });
+    expect(app.vault.waitLeft('root')).toBe(30_000);
+  });
+
+  test('counts guesses sent all at once', async () => {
+    const guesses = ['0000', '0001', '0002', '0003', '0004', PASS_KEY].map((guess) => app.vault.unlock(guess));
+    expect((await Promise.allSettled(guesses)).at(-1).reason.code).toBe('locked-out');
+  });
+
+  test('checks no try that it could not store', async () => {
+    phone.beforeWrite = () => {
+      throw new Error('disk I/O error');
+    };
+    await failsWith(app.vault.unlock(PASS_KEY), 'device');
+    expect(app.status.phase).toBe('locked');
+  });
+});
+
+describe('auto-lock', () => {
+  const phaseAfter = (milliseconds) => {
+    app.clock.advance(milliseconds);
+    return app.status.phase;
+  };
+
+  test('locks on leaving by default', () => {
+    app.vault.autoLock.left();
+    expect(app.status.phase).toBe('locked');
+  });
+
+  test('an unlock that ends after the owner has left is undone', async () => {
+    app.vault.lock();
+    const unlocking = app.vault.unlock(PASS_KEY);
+    app.vault.autoLock.left();
+    await unlocking;
+    app.vault.autoLock.returned();
+    expect(app.status.phase).toBe('locked');
+  });
+
+  test('waits out its delay, and a return cancels it', async () => {
+    await app.vault.updateSettings({ autoLockSeconds: 60 });
+    app.vault.autoLock.left();
+    expect(phaseAfter(59_000)).toBe('unlocked');
+    app.vault.autoLock.returned();
+    expect(phaseAfter(59_000)).toBe('unlocked');
+    app.vault.autoLock.left();
+    expect(phaseAfter(60_000)).toBe('locked');
+  });
+
+  test.each([
+    ['the phone slept, and no timer ran', 61_000],
+    ['the clock was set back', -5_000],
+  ])('locks on return when %s', async (_, change) => {
+    await app.vault.updateSettings({ autoLockSeconds: 60 });
+    app.vault.autoLock.left();
+    app.clock.wall += change;
+    app.vault.autoLock.returned();
+    expect(app.status.phase).toBe('locked');
+  });
+
+  test('a picker suspends it for five minutes at most', () => {
+    app.vault.autoLock.during(() => new Promise(() => {}));
+    app.vault.autoLock.left();
+    expect(phaseAfter(299_000)).toBe('unlocked');
+    expect(phaseAfter(1_000)).toBe('locked');
+  });
+
+  test('a result may precede the return, but a share that leaves the owner in another app locks', async () => {
+    const errand = () => app.vault.autoLock.during(async () => app.vault.autoLock.left());
+    await errand();
+    app.vault.autoLock.returned();
+    expect(phaseAfter(10_000)).toBe('unlocked');
+    await errand();
+    expect(phaseAfter(3_000)).toBe('locked');
+  });
+
+  test('shuts opened folders even with the app lock off', async () => {
+    await app.vault.setPassKey({ current: PASS_KEY, next: null });
+    await app.add('A/');
+    await app.lockFolder('A', 'secret');
+    await app.open('A', 'secret');
+    app.vault.autoLock.left();
+    expect(app.status.phase).toBe('unlocked');
+    await failsWith(app.names('A'), 'folder-locked');
+  });
+});

@@ -1,0 +1,202 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { phone } from '../standIns/phone';
+import { blobNames, failsWith, heldSource, PASS_KEY, photo, source, TestVault } from '../support/TestVault';
+
+let app;
+beforeEach(async () => (app = await TestVault.create()));
+
+const causes = (report) => report.failures.map(({ name, error }) => [name, error.code]);
+
+test.each([0, 1, 262_088, 262_089, 1_048_576, 5_000_001])(
+  '%d bytes come back unchanged after a restart',
+  async (size) => {
+    const bytes = randomBytes(size);
+    await app.vault.importFiles('root', [source('file', bytes, { modifiedAt: 1_600_000_000_000 })]);
+    await app.restart({ powerCut: true });
+    expect(await app.find('file')).toMatchObject({ size, extension: '', modifiedAt: 1_600_000_000_000 });
+    expect((await app.read('file')).equals(bytes)).toBe(true);
+  },
+);
+
+test('odd names never stop an import, and clashes are numbered in the order picked', async () => {
+  const names = ['a.jpg', 'A.JPG', 'a.jpg', 'x/y:z', '🎉', 'مرحبا.txt', 'private', '..'];
+  const report = await app.vault.importFiles(
+    'root',
+    names.map((name, index) => source(name, String(index))),
+  );
+  expect(report).toMatchObject({ imported: 8, total: 8, failures: [] });
+  expect(await app.dump()).toEqual({
+    'Private/': null,
+    'a.jpg': '0',
+    'A (2).JPG': '1',
+    'a (3).jpg': '2',
+    x_y_z: '3',
+    '🎉': '4',
+    'مرحبا.txt': '5',
+    'private (2)': '6',
+    '..': '7',
+  });
+});
+
+test('a failed file is named with its cause, the rest go on, and every source is released', async () => {
+  const release = jest.fn();
+  const sources = [
+    source('first'),
+    source('unreadable', 'x', { open: () => Promise.reject(new Error('offline')) }),
+    source('short', 'abc', { size: 4 }),
+    source('huge', 'x', { size: 60e9 }),
+    source('size unknown', 'abc', { size: null }),
+  ];
+  const report = await app.vault.importFiles(
+    'root',
+    sources.map((one) => ({ ...one, release })),
+  );
+  expect(causes(report)).toEqual([
+    ['unreadable', 'source-unreadable'],
+    ['short', 'size-changed'],
+    ['huge', 'no-space'],
+  ]);
+  expect(await app.names()).toEqual(['Private', 'first', 'size unknown']);
+  expect(release).toHaveBeenCalledTimes(5);
+  await app.audit();
+});
+
+test('import, copy and viewing need the size plus 100 MB, and say how much is missing', async () => {
+  await app.vault.importFiles('root', [source('a', 'x'.repeat(1000))]);
+  phone.freeSpace = 100_000_400;
+  const missing = { code: 'no-space', details: { missingBytes: 600 } };
+  expect((await app.vault.importFiles('root', [source('b', 'x'.repeat(1000))])).failures[0].error).toMatchObject(
+    missing,
+  );
+  await expect(app.vault.copy(await app.refs('a'), 'root')).rejects.toMatchObject(missing);
+  await expect(app.read('a')).rejects.toMatchObject(missing);
+});
+
+test('a disk that fills mid-file leaves no half file', async () => {
+  await app.add('earlier');
+  let writes = 0;
+  phone.beforeWrite = (kind, path) => {
+    if (kind === 'bytes' && path.includes('blobs') && ++writes > 1)
+      throw new Error('write failed: ENOSPC (No space left on device)');
+  };
+  const report = await app.vault.importFiles('root', [source('big', randomBytes(4_000_000))]);
+  expect(causes(report)).toEqual([['big', 'no-space']]);
+  expect(await app.dump()).toEqual({ 'Private/': null, earlier: 'content of earlier' });
+  await app.audit();
+});
+
+test.each(['unlocking', 'deleting'])('a full disk does not stop %s', async (step) => {
+  await app.add('a');
+  const fill = () =>
+    (phone.beforeWrite = (kind) => {
+      if (kind === 'statement' && existsSync(join(phone.vault, 'reserve'))) throw new Error('database or disk is full');
+    });
+  app.vault.lock();
+  if (step === 'unlocking') fill();
+  await app.vault.unlock(PASS_KEY);
+  fill();
+  await app.vault.remove(await app.refs('a'));
+  await app.vault.settled();
+  expect(blobNames()).toEqual([]);
+  expect(existsSync(join(phone.vault, 'reserve'))).toBe(true);
+});
+
+test('Cancel keeps the finished files and leaves nothing of the rest', async () => {
+  const controller = new AbortController();
+  const held = heldSource('second');
+  const onProgress = ({ files }) => {
+    if (files !== 1) return;
+    controller.abort();
+    held.proceed();
+  };
+  const report = await app.vault.importFiles('root', [source('first'), held], {
+    signal: controller.signal,
+    onProgress,
+  });
+  expect(report).toMatchObject({ imported: 1, total: 2, cancelled: true, failures: [] });
+  await app.restart();
+  expect(await app.names()).toEqual(['Private', 'first']);
+  expect(app.status.unfinishedImports).toEqual([]);
+  await app.audit();
+});
+
+test('after a kill, the next launch says how many files did not arrive', async () => {
+  const held = heldSource('last');
+  const sources = Array.from({ length: 128 }, (_, index) => source(`file ${index}`));
+  app.vault.importFiles('root', [...sources, held]);
+  await held.reached;
+  await app.restart();
+  expect(app.status.unfinishedImports).toMatchObject([{ missing: 1 }]);
+  expect(await app.names()).toHaveLength(129);
+  await app.audit();
+
+  await app.vault.forgetImport(app.status.unfinishedImports[0].id);
+  await app.restart();
+  expect(app.status.unfinishedImports).toEqual([]);
+});
+
+test('a photo gets a thumbnail, and one that cannot be decoded is imported without', async () => {
+  await app.vault.importFiles('root', [source('good.JPG', photo('a')), source('bad.jpg'), source('clip.mov', 'ftyp')]);
+  const [good, bad, clip] = await app.refs('good.JPG', 'bad.jpg', 'clip.mov');
+  expect([good, bad, clip].map((item) => item.hasThumbnail)).toEqual([true, false, true]);
+  expect(Buffer.from(await app.vault.readThumbnail(good)).toString()).toBe('thumbnail within 400');
+  expect(blobNames()).toHaveLength(5);
+});
+
+test('a decoder that hangs does not hang the import', async () => {
+  const hang = jest.spyOn(app.adapters.files, 'makeThumbnail').mockImplementation(() => {
+    setImmediate(() => app.clock.advance(10_000));
+    return new Promise(() => {});
+  });
+  expect(await app.vault.importFiles('root', [source('a.jpg')])).toMatchObject({ imported: 1 });
+  hang.mockRestore();
+});
+
+describe('while an import runs', () => {
+  /** Does something between a file's being picked and its commit. */
+  async function importAround(meanwhile) {
+    await app.add('A/');
+    const held = heldSource('a.txt');
+    const importing = app.vault.importFiles(await app.id('A'), [held]);
+    await held.reached;
+    await meanwhile();
+    held.proceed();
+    return importing;
+  }
+
+  test('the app can lock', async () => {
+    expect(await importAround(() => app.vault.lock())).toMatchObject({ imported: 1 });
+    expect(app.status.phase).toBe('locked');
+    await app.vault.unlock(PASS_KEY);
+    expect(await app.names('A')).toEqual(['a.txt']);
+  });
+
+  test('its name can be taken', async () => {
+    await importAround(() => app.add('A/A.txt/'));
+    expect(await app.names('A')).toEqual(['A.txt', 'a (2).txt']);
+  });
+
+  test('its folder can be locked, which renews the key', async () => {
+    await importAround(() => app.lockFolder('A', 'secret'));
+    expect(await app.dump(() => ['secret'])).toMatchObject({ 'A/': 'secret', 'A/a.txt': 'content of a.txt' });
+  });
+
+  test('its folder can be deleted', async () => {
+    const report = await importAround(async () => app.vault.remove(await app.refs('A')));
+    expect(causes(report)).toEqual([['a.txt', 'gone']]);
+    await app.audit();
+  });
+
+  test('Private does not count as empty', async () => {
+    await app.lockFolder('Private', 'secret');
+    await app.open('Private', 'secret');
+    const held = heldSource('a.txt');
+    const importing = app.vault.importFiles('private', [held]);
+    await held.reached;
+    await failsWith(app.vault.resetPrivatePassword('mine'), 'private-not-empty');
+    held.proceed();
+    await importing;
+  });
+});
