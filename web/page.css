@@ -20,3 +20,10 @@ body,
 .pdfViewer .page {
   background-color: white;
 }
+
+/* The navigator hides a covered screen with display: none. Its list would then measure every row as zero
+   high, and draw all of them to fill the gap. Hidden this way it keeps its layout, as it does on phones. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -5,6 +5,8 @@ import { ignore, VaultError } from '../vault/errors';
 import { CHUNK_SIZE } from '../vault/transfer';
 import { fsync, vaultDirectory } from './vaultDirectory';
 
+const FLUSH_EVERY = 8 * CHUNK_SIZE;
+
 /** @param {string} name */
 export const blobFile = async (name) => new File((await vaultDirectory()).blobs, name);
 
@@ -39,6 +41,34 @@ function write(file) {
 }
 
 /**
+ * Flushes behind the writes as it goes, so that the disk works beside the cipher and not after it.
+ *
+ * @param {File} file It exists and is empty.
+ * @returns {Sink}
+ */
+function writeDurably(file) {
+  const sink = write(file);
+  let unflushed = 0;
+  /** @type {Promise<unknown> | null} A failed flush stays here, since the system reports it only once. */
+  let flushing = null;
+  return {
+    ...sink,
+    async write(bytes) {
+      await sink.write(bytes);
+      unflushed += bytes.length;
+      if (unflushed < FLUSH_EVERY || flushing) return;
+      unflushed = 0;
+      flushing = fsync(file).then(() => (flushing = null));
+      flushing.catch(ignore);
+    },
+    async finish() {
+      sink.finish();
+      await Promise.all([flushing, fsync(file)]);
+    },
+  };
+}
+
+/**
  * On phones a plain file is its URI.
  *
  * @type {Io}
@@ -53,14 +83,7 @@ export const io = {
   async writeBlob(name) {
     const file = await blobFile(name);
     file.create();
-    const sink = write(file);
-    return {
-      ...sink,
-      async finish() {
-        sink.finish();
-        await fsync(file);
-      },
-    };
+    return writeDurably(file);
   },
   writeFile: async (uri) => write(new File(String(uri))),
 };

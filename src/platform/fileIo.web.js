@@ -1,7 +1,11 @@
-/** @import { Io, Sink } from '../vault/transfer' */
+/** @import { Io } from '../vault/transfer' */
 /** @import { Bytes } from '../vault/types' */
-import { VaultError } from '../vault/errors';
+import { ignore, VaultError } from '../vault/errors';
+import { CHUNK_SIZE } from '../vault/transfer';
+import { diskSink } from './diskSink.web';
 import { blobDirectory, isNotFound, scratchDirectory } from './opfs.web';
+
+const READ_BUFFERS = 4;
 
 /**
  * In browsers a plain file to read is a Blob. One to write is a Blob in memory, a file in the scratch
@@ -19,29 +23,33 @@ async function* read(blob) {
   try {
     for (let next = await reader.read(); !next.done; next = await reader.read()) yield next.value;
   } finally {
-    reader.cancel().catch(() => {});
+    reader.cancel().catch(ignore);
   }
 }
 
 /**
- * Only workers have sync access handles, which are much the fastest way to write.
+ * Takes turns among a few buffers, since new ones cost more than the reading does. The cipher is never more
+ * than two chunks behind.
  *
  * @param {FileSystemFileHandle} file
- * @param {(access: FileSystemSyncAccessHandle) => void} [beforeClose]
- * @returns {Promise<Sink>}
+ * @returns {AsyncGenerator<Bytes>}
  */
-async function syncSink(file, beforeClose) {
-  const access = await file.createSyncAccessHandle();
-  return {
-    write(bytes) {
-      if (access.write(bytes) !== bytes.length) throw new VaultError('no-space');
-    },
-    finish() {
-      beforeClose?.(access);
-      access.close();
-    },
-    abandon: () => access.close(),
-  };
+async function* readStored(file) {
+  /** @type {FileSystemSyncAccessHandle} Read-only, so that others can read the blob meanwhile. */
+  const access = await Object(file).createSyncAccessHandle({ mode: 'read-only' });
+  try {
+    const size = Math.min(CHUNK_SIZE, access.getSize());
+    /** @type {Bytes[]} */
+    const buffers = [];
+    for (let turn = 0; ; turn = (turn + 1) % READ_BUFFERS) {
+      const buffer = (buffers[turn] ??= new Uint8Array(size));
+      const length = access.read(buffer);
+      if (!length) return;
+      yield buffer.subarray(0, length);
+    }
+  } finally {
+    access.close();
+  }
 }
 
 /** @type {Io} */
@@ -52,13 +60,13 @@ export const io = {
     )
       .getFileHandle(name)
       .catch((error) => Promise.reject(isNotFound(error) ? new VaultError('file-damaged') : error));
-    yield* read(await file.getFile());
+    yield* readStored(file);
   },
 
   readFile: (file) => read(/** @type {Blob} */ (file)),
 
   writeBlob: async (name) =>
-    syncSink(await (await blobDirectory()).getFileHandle(name, { create: true }), (access) => access.flush()),
+    diskSink(await (await blobDirectory()).getFileHandle(name, { create: true }), { durable: true }),
 
   async writeFile(file) {
     const target = /** @type {Target} */ (file);
@@ -68,11 +76,11 @@ export const io = {
     }
     if ('scratch' in target) {
       const handle = await (await scratchDirectory()).getFileHandle(target.scratch, { create: true });
-      const sink = await syncSink(handle);
+      const sink = diskSink(handle, { durable: false });
       return {
         ...sink,
-        finish() {
-          sink.finish();
+        async finish() {
+          await sink.finish();
           return handle.getFile();
         },
       };
@@ -82,7 +90,7 @@ export const io = {
     return {
       write: (bytes) => parts.push(new Blob([bytes])),
       finish: () => new Blob(parts, { type: target.memory }),
-      abandon() {},
+      abandon: ignore,
     };
   },
 };

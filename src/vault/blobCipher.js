@@ -102,7 +102,7 @@ export function decrypt(crypto, parameters, ciphertext) {
     let sealed = segment.bytes;
     if (segment.index === 0) {
       if (sealed.length < HEADER_SIZE || sealed[0] !== HEADER_SIZE) throw new VaultError('file-damaged');
-      header = sealed.subarray(0, HEADER_SIZE);
+      header = new Uint8Array(sealed.subarray(0, HEADER_SIZE));
       cipher = segmentCipher(crypto, parameters, header);
       sealed = sealed.subarray(HEADER_SIZE);
     }

@@ -16,6 +16,7 @@ export const CHUNK_SIZE = 4 * SEGMENT_SIZE;
 /**
  * @typedef {object} Io
  * @property {(name: string) => AsyncIterable<Bytes>} readBlob Fails with `file-damaged` if there is none.
+ *   A full chunk's buffer may be reused once three more have been read.
  * @property {(file: PlainFile) => AsyncIterable<Bytes>} readFile
  * @property {(name: string) => Promise<Sink>} writeBlob
  * @property {(file: PlainFile) => Promise<Sink>} writeFile
