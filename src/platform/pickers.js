@@ -51,26 +51,32 @@ async function copyFromProvider(uri, size) {
 }
 
 /**
+ * Guards against ever deleting an original. It goes by the name of the app's directory, since iOS writes the
+ * path to it both with and without /private.
+ *
+ * @param {string} uri
+ */
+const isOurCopy = (uri) => uri.startsWith('file:') && uri.includes(`/${Paths.document.parentDirectory.name}/`);
+
+/**
  * @param {string} uri A picker's copy in our own storage, or on Android a provider's content.
  * @param {Omit<Source, 'open' | 'release'>} facts
  * @returns {Source}
  */
 function toSource(uri, facts) {
   let readable = uri;
-  // Never an original: a file URI is deleted only if it lies in the app's cache or tmp.
-  const isOurs = () => /^file:.*\/(cache|Caches|tmp)\//.test(readable) && readable.includes(containerName());
+  // Some providers say -1 for a size that they do not know.
+  const size = facts.size !== null && facts.size >= 0 ? facts.size : null;
   return {
     ...facts,
+    size,
     async open() {
-      if (uri.startsWith('content:') && !isSeekable(uri)) readable = await copyFromProvider(uri, facts.size);
+      if (uri.startsWith('content:') && !isSeekable(uri)) readable = await copyFromProvider(uri, size);
       return readable;
     },
-    release: () => void orNull(() => isOurs() && new File(readable).delete()),
+    release: () => void orNull(() => isOurCopy(readable) && new File(readable).delete()),
   };
 }
-
-/** The app's own directory, by name, since iOS writes its path both with and without /private. */
-const containerName = () => `/${Paths.document.parentDirectory.name}/`;
 
 /**
  * @param {'library' | 'files'} picker

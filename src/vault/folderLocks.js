@@ -6,6 +6,7 @@ import { blobRow } from './blobRows';
 import { Change } from './change';
 import { checkPassword } from './credentials';
 import { VaultError } from './errors';
+import { listingPrefix } from './listing';
 import { newKey } from './sealing';
 import { PRIVATE_ID, ROOT_ID } from './tree';
 
@@ -117,14 +118,17 @@ async function startPrivate(session, password) {
 }
 
 /**
- * True if Private holds no file or folder, and none is on its way there.
+ * True if Private holds no file or folder, and none is on its way there. A reset destroys the key, so every
+ * kind of record must agree: one damaged row cannot make it look empty.
  *
  * @param {Store} store
  */
 export async function isPrivateEmpty(store) {
   if (store.tree.childrenOf(PRIVATE_ID).length) return false;
   if ([...store.holds].some((hold) => hold.id === PRIVATE_ID)) return false;
-  return !(await store.records.keys(blobRow('live', PRIVATE_ID))).length;
+  const listing = await store.records.keys(listingPrefix(PRIVATE_ID));
+  const blobs = await store.records.keys(blobRow('live', PRIVATE_ID));
+  return listing.every((key) => key.endsWith('/head')) && !blobs.length;
 }
 
 /**

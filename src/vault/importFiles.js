@@ -90,7 +90,7 @@ async function storeFile(store, planned, options) {
   const { size } = await store.files.transfer({ file, size: source.size }, content, options);
   const thumbnail = await storeThumbnail(store, file, planned);
   const createdAt = store.clock.now();
-  const modifiedAt = source.modifiedAt || createdAt;
+  const modifiedAt = new Date(source.modifiedAt ?? 0).getTime() || createdAt;
   return { id: store.crypto.randomId(), kind: 'file', name, type, size, createdAt, modifiedAt, content, thumbnail };
 }
 

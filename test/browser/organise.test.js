@@ -142,6 +142,13 @@ test('sort and view are remembered, and the grid decrypts only the thumbnails ne
   await app.page.mouse.move(200, 500);
   await app.page.mouse.wheel(0, 100_000);
   await app.item('IMG_0.jpg').locator('img').waitFor();
+
+  // A covered list keeps its place, and draws no more than before.
+  await app.item('IMG_0.jpg').click();
+  await app.sees('150 of 150');
+  expect(await app.page.locator('img').count()).toBeLessThan(45);
+  await app.press('Back');
+  expect((await app.item('IMG_0.jpg').boundingBox()).y).toBeLessThan(844);
 });
 
 test('Select all and Save a copy bring out a tree of 800 files, identical to what went in', async () => {

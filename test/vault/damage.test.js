@@ -149,6 +149,15 @@ test('a lost clear row costs a count until the next change, and no file', async 
   expect((await app.find('A')).fileCount).toBe(2);
 });
 
+test('a lost clear row does not let Private be reset over its files', async () => {
+  await app.lockFolder('Private', 'secret');
+  await app.open('Private', 'secret');
+  await app.add('Private/A/', 'Private/A/a');
+  await put(`folder/${await app.id('Private/A')}`, null);
+  await app.restart();
+  await failsWith(app.vault.resetPrivatePassword('new'), 'private-not-empty');
+});
+
 test('damaged settings are reported, and fall back to locking at once', async () => {
   await app.vault.updateSettings({ autoLockSeconds: 300 });
   await flip('vault/settings');

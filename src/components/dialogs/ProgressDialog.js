@@ -2,6 +2,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { JobProgress } from '../JobProgress';
+import { useHasElapsed } from '../useHasElapsed';
 import { Dialog } from './Dialog';
 import { CancelButton } from './DialogButton';
 
@@ -11,12 +12,8 @@ const SHOW_AFTER = 250;
 /** @param {{ title: string, watch: (listener: (progress: Progress) => void) => void, onCancel: () => void }} props */
 export function ProgressDialog({ title, watch, onCancel }) {
   const [progress, setProgress] = useState(/** @type {Progress | null} */ (null));
-  const [isShown, setIsShown] = useState(false);
-  useEffect(() => {
-    watch(setProgress);
-    const timer = setTimeout(setIsShown, SHOW_AFTER, true);
-    return () => clearTimeout(timer);
-  }, [watch]);
+  const isShown = useHasElapsed(SHOW_AFTER);
+  useEffect(() => void watch(setProgress), [watch]);
 
   if (!isShown) return <View style={StyleSheet.absoluteFill} />;
   return (

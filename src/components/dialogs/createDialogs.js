@@ -4,6 +4,7 @@
 import { keepAwake } from '../../platform/keepAwake';
 import { ignore, VaultError } from '../../vault/errors';
 import { throttle } from '../throttle';
+import { ConfirmDialog } from './ConfirmDialog';
 import { Dialog } from './Dialog';
 import { CancelButton, DialogButton } from './DialogButton';
 import { FormDialog } from './FormDialog';
@@ -44,22 +45,8 @@ export function createDialogs(mount) {
         </Dialog>
       )),
 
-    /** @param {Words & { action: string, destructive?: boolean }} options */
-    confirm: ({ content, action, destructive, ...words }) =>
-      show((done, cancel) => (
-        <Dialog
-          {...words}
-          onCancel={cancel}
-          buttons={
-            <>
-              <CancelButton onPress={cancel} />
-              <DialogButton label={action} look={destructive ? 'danger' : 'primary'} onPress={done} />
-            </>
-          }
-        >
-          {content}
-        </Dialog>
-      )),
+    /** @param {import('./ConfirmDialog').ConfirmOptions} options */
+    confirm: (options) => show((done, cancel) => <ConfirmDialog {...options} onDone={done} onCancel={cancel} />),
 
     /** @param {import('./FormDialog').FormOptions} options */
     form: (options) => show((done, cancel) => <FormDialog {...options} onDone={done} onCancel={cancel} />),

@@ -1,6 +1,6 @@
 /** @import { Crumb, Item } from '../../vault/types' */
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatPath } from '../../components/format';
 import { GUTTER } from '../../components/theme';
@@ -44,6 +44,7 @@ export function ItemList({ items, paths, isGrid, selected, handlers }) {
       )}
       maintainVisibleContentPosition={STAY_PUT}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={isGrid ? styles.grid : undefined}
     />
   );

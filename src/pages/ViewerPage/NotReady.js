@@ -1,10 +1,10 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { errorText } from '../../components/errorText';
 import { JobProgress } from '../../components/JobProgress';
 import { Message } from '../../components/Message';
 import { Text } from '../../components/Text';
+import { useHasElapsed } from '../../components/useHasElapsed';
 
 const SHOW_AFTER = 200;
 
@@ -14,12 +14,7 @@ const SHOW_AFTER = 200;
  * @param {{ size: number, opening: import('./usePlainCopy').Opening, onCancel: () => void }} props
  */
 export function NotReady({ size, opening: { bytes, error }, onCancel }) {
-  const [isSlow, setIsSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(setIsSlow, SHOW_AFTER, true);
-    return () => clearTimeout(timer);
-  }, []);
-
+  const isSlow = useHasElapsed(SHOW_AFTER);
   if (error) return <Message icon="triangle-alert" title="Cannot open" text={errorText(error)} />;
   if (!isSlow) return null;
   return (

@@ -17,7 +17,7 @@ const VIEWS = { video: MediaView, audio: MediaView, pdf: PdfView, document: Docu
 
 /** @param {import('../../components/routes').PageProps<'Viewer'>} props */
 export function ViewerPage({ route, navigation }) {
-  const first = route.params.item;
+  const [first] = useState(route.params.item);
   const [item, setItem] = useState(first);
   const colors = useColors();
   const isShort = useIsShort();
