@@ -44,20 +44,11 @@ export function createRecords() {
 
     async commit(writes) {
       const connection = await database();
-      const all = [...writes];
-      /** @param {(value: Bytes | null) => boolean} test */
-      const keysWhere = (test) => JSON.stringify(all.filter(([, value]) => test(value)).map(([key]) => key));
       // Not the exclusive kind of transaction: that opens a second connection, without the pragmas.
       await connection.withTransactionAsync(async () => {
-        // Deletes and empty values come by the thousand, so each kind crosses to native code in one call.
-        await connection.runAsync('DELETE FROM records WHERE key IN (SELECT value FROM json_each(?))', [
-          keysWhere((value) => !value),
-        ]);
-        await connection.runAsync("INSERT OR REPLACE INTO records SELECT value, x'' FROM json_each(?)", [
-          keysWhere((value) => value?.length === 0),
-        ]);
-        for (const [key, value] of all) {
-          if (value?.length) await connection.runAsync('INSERT OR REPLACE INTO records VALUES (?, ?)', [key, value]);
+        for (const [key, value] of writes) {
+          if (value) await connection.runAsync('INSERT OR REPLACE INTO records VALUES (?, ?)', [key, value]);
+          else await connection.runAsync('DELETE FROM records WHERE key = ?', [key]);
         }
       });
     },

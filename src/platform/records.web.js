@@ -17,7 +17,7 @@ export const createRecords = () => ({
 
   async commit(writes) {
     const transaction = (await database()).transaction('records', 'readwrite', { durability: 'strict' });
-    // The bare store, because a promise for each of many thousand requests would cost more than they do.
+    // The bare store gives no promise for each request: `done` speaks for all.
     const store = unwrap(transaction).objectStore('records');
     try {
       for (const [key, value] of writes) {

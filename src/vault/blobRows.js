@@ -1,27 +1,29 @@
-/** @import { BlobRef, Crypto, FileEntry } from './types' */
+/** @import { BlobRef, Bytes, Crypto, Entry, FileEntry } from './types' */
 /** @import { Store } from './store' */
-import { NO_BYTES } from './bytes';
+import { fromJson, toJson } from './bytes';
 import { ignore } from './errors';
 import { newKey } from './sealing';
 
-const SWEEP_BATCH = 500;
+// Every blob is named in one clear row, whose key gives its state and folder. Blobs that change together
+// share a row, since a record for each made a large move or delete take seconds.
 
-/** @typedef {'pending' | 'live' | 'dead'} BlobState */
+/** @typedef {{ row: string, names: Set<string> }} Pending Blobs that a job may write, and has not committed. */
 
 /**
- * A blob's clear row is all in its key, so that one prefix finds a state, or a folder within it.
- *
- * @param {BlobState} state
+ * @param {'pending' | 'live' | 'dead'} state
  * @param {string} folderId
- * @param {string} [name]
+ * @param {string} [id] Without it, the prefix of all such rows.
  */
-export const blobRow = (state, folderId, name = '') => `blob/${state}/${folderId}/${name}`;
+export const blobRow = (state, folderId, id = '') => `blob/${state}/${folderId}/${id}`;
 
-/** @param {string} row */
-export const blobNameOf = (row) => row.slice(row.lastIndexOf('/') + 1);
+/** @param {string[]} names A row that would name none is deleted. */
+export const rowValue = (names) => (names.length ? toJson(names) : null);
 
 /** @param {Pick<FileEntry, 'content' | 'thumbnail'>} file */
 export const blobsOf = ({ content, thumbnail }) => (thumbnail ? [content.blob, thumbnail.blob] : [content.blob]);
+
+/** @param {Entry[]} entries */
+export const blobsIn = (entries) => entries.flatMap((entry) => (entry.kind === 'file' ? blobsOf(entry) : []));
 
 /**
  * @param {Crypto} crypto
@@ -30,30 +32,33 @@ export const blobsOf = ({ content, thumbnail }) => (thumbnail ? [content.blob, t
 export const newBlob = (crypto) => ({ blob: crypto.randomId(), key: newKey(crypto) });
 
 /**
- * Removes the blobs, then their rows, so that a kill between the two leaves nothing unlisted.
+ * Removes each row's blobs, then the row, so that a kill between the two leaves nothing unlisted.
  *
  * @param {Store} store
- * @param {string[]} rows
+ * @param {Iterable<[string, Bytes]>} rows
  */
 async function removeBlobs(store, rows) {
-  for (let start = 0; start < rows.length; start += SWEEP_BATCH) {
-    const batch = rows.slice(start, start + SWEEP_BATCH);
-    await store.files.remove(batch.map(blobNameOf));
-    await store.files.flush();
-    await store.queue(() => store.commitUrgently(new Map(batch.map((row) => [row, null]))));
+  for (const [row, value] of rows) {
+    try {
+      await store.files.remove(fromJson(value) ?? []);
+      await store.files.flush();
+      await store.queue(() => store.commitUrgently(new Map([[row, null]])));
+    } catch {
+      // The row stays for a later sweep, and must not hold up the others.
+    }
   }
 }
 
 /**
- * Removes dead blobs in the background. What a failure leaves keeps its row for the next sweep.
+ * Removes dead blobs in the background.
  *
  * @param {Store} store
- * @param {string[]} [abandoned] Pending rows from before this launch.
+ * @param {Map<string, Bytes>} [abandoned] Pending rows from before this launch.
  */
-export function sweep(store, abandoned = []) {
+export function sweep(store, abandoned = new Map()) {
   store
     .chores(async () => {
-      const dead = await store.queue(() => store.records.keys('blob/dead/'));
+      const dead = await store.queue(() => store.records.scan('blob/dead/'));
       await removeBlobs(store, [...abandoned, ...dead]);
       await store.refillReserve();
     })
@@ -62,23 +67,22 @@ export function sweep(store, abandoned = []) {
 
 /**
  * Lists blobs as pending, runs `task` to write and commit them, then removes those it left pending. The
- * stored rows decide that, not the task's outcome: a commit can take effect and still report a failure.
+ * stored row decides that, not the task's outcome: a commit can take effect and still report a failure.
  *
  * @template T
  * @param {Store} store
  * @param {string} folderId
  * @param {string[]} names
- * @param {() => Promise<T>} task
+ * @param {(pending: Pending) => Promise<T>} task
  */
 export async function withPendingBlobs(store, folderId, names, task) {
-  const rows = new Set(names.map((name) => blobRow('pending', folderId, name)));
+  const row = blobRow('pending', folderId, store.crypto.randomId());
   try {
-    await store.queue(() => store.records.commit(new Map([...rows].map((row) => [row, NO_BYTES]))));
-    return await task();
+    await store.queue(() => store.records.commit(new Map([[row, rowValue(names)]])));
+    return await task({ row, names: new Set(names) });
   } finally {
     await store
-      .queue(() => store.records.keys(blobRow('pending', folderId)))
-      .then((pending) => pending.filter((row) => rows.has(row)))
+      .queue(() => store.records.scan(row))
       .then((left) => removeBlobs(store, left))
       .catch(ignore);
   }

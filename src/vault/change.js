@@ -1,10 +1,10 @@
-/** @import { Bytes, FileEntry } from './types' */
-/** @import { BlobState } from './blobRows' */
+/** @import { Bytes, Entry } from './types' */
+/** @import { Pending } from './blobRows' */
 /** @import { Store } from './store' */
 /** @import { FolderRow } from './tree' */
-import { blobNameOf, blobRow, blobsOf } from './blobRows';
-import { NO_BYTES, toJson } from './bytes';
-import { Draft, Listing, listingPrefix } from './listing';
+import { blobRow, blobsIn, rowValue } from './blobRows';
+import { toJson } from './bytes';
+import { Draft, Listing, listingPrefix, PAGE_ENTRIES } from './listing';
 import { newKey } from './sealing';
 import { FOLDER_PREFIX, Tree } from './tree';
 import { TRIES_PREFIX } from './tries';
@@ -51,25 +51,29 @@ export class Change {
   }
 
   /**
-   * @param {string[]} names
-   * @param {[BlobState, string]} from State and folder.
-   * @param {[BlobState, string]} to
+   * Takes the blobs of newly added files out of their pending row. Their pages make them live.
+   *
+   * @param {Pending} pending
+   * @param {Entry[]} files Their blobs are written and flushed.
    */
-  moveBlobs(names, from, to) {
-    for (const name of names) {
-      this.writes.set(blobRow(...from, name), null);
-      this.writes.set(blobRow(...to, name), NO_BYTES);
-    }
+  claimBlobs({ row, names }, files) {
+    const claimed = new Set(blobsIn(files));
+    this.writes.set(row, rowValue([...names].filter((name) => !claimed.has(name))));
   }
 
   /**
-   * @param {Draft} draft
-   * @param {FileEntry} entry Its blobs are written and flushed.
-   * @param {string} pendingIn The folder named in their pending rows.
+   * Removes entries for good, and marks their blobs dead.
+   *
+   * @param {Listing} listing
+   * @param {Entry[]} entries
    */
-  addFile(draft, entry, pendingIn) {
-    draft.add(entry);
-    this.moveBlobs(blobsOf(entry), ['pending', pendingIn], ['live', draft.base.id]);
+  dropEntries(listing, entries) {
+    const draft = this.edit(listing);
+    for (const entry of entries) draft.remove(entry.id);
+    for (let start = 0; start < entries.length; start += PAGE_ENTRIES) {
+      const row = blobRow('dead', listing.id, this.store.crypto.randomId());
+      this.writes.set(row, rowValue(blobsIn(entries.slice(start, start + PAGE_ENTRIES))));
+    }
   }
 
   /**
@@ -80,7 +84,9 @@ export class Change {
   async dropFolder(id) {
     const { records } = this.store;
     for (const key of await records.keys(listingPrefix(id))) this.writes.set(key, null);
-    this.moveBlobs((await records.keys(blobRow('live', id))).map(blobNameOf), ['live', id], ['dead', id]);
+    for (const [row, names] of await records.scan(blobRow('live', id))) {
+      this.writes.set(row, null).set(blobRow('dead', id, this.store.crypto.randomId()), names);
+    }
     this.writes.set(TRIES_PREFIX + id, null);
     this.rows.set(id, null);
   }

@@ -75,7 +75,7 @@ export async function copy(store, refs, folderId, { signal, onProgress } = {}) {
   const addTwins = async (change, draft, level) => {
     for (const { entry, children, password } of level) {
       if (entry.kind === 'file') {
-        change.addFile(draft, /** @type {FileEntry} */ (twins.get(entry)), folderId);
+        draft.add(/** @type {FileEntry} */ (twins.get(entry)));
         continue;
       }
       const id = crypto.randomId();
@@ -89,7 +89,7 @@ export async function copy(store, refs, folderId, { signal, onProgress } = {}) {
   const track = trackProgress(files, onProgress);
   try {
     await withAnySignal([signal, ending], (stop) =>
-      withPendingBlobs(store, folderId, [...twins.values()].flatMap(blobsOf), async () => {
+      withPendingBlobs(store, folderId, [...twins.values()].flatMap(blobsOf), async (pending) => {
         await forEachLimited([...twins], FILES_AT_ONCE, ([file, twin]) =>
           track(file.size, (onBytes) => copyBlobs(store, file, twin, { signal: stop, onBytes })),
         );
@@ -100,6 +100,7 @@ export async function copy(store, refs, folderId, { signal, onProgress } = {}) {
           const draft = change.edit(await store.heldListing(hold));
           store.tree.checkDepth(folderId, heightOf(nodes));
           await addTwins(change, draft, nodes);
+          change.claimBlobs(pending, [...twins.values()]);
           await change.commit();
         });
       }),

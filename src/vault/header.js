@@ -57,7 +57,7 @@ async function open(store) {
   store.tree = new Tree(await records.scan(FOLDER_PREFIX));
   await store.tries.load();
   const unfinishedImports = await loadUnfinishedImports(store);
-  const abandoned = await records.keys('blob/pending/');
+  const abandoned = await records.scan('blob/pending/');
   const rootKey = access.lock.iterations ? null : await device.wrapper.unwrap(ROOT_ID, access.lock, '');
 
   store.header = { ...device, access };

@@ -99,15 +99,17 @@ async function storeFile(store, planned, options) {
  *
  * @param {Store} store
  * @param {Hold} hold
+ * @param {import('./blobRows').Pending} pending
  * @param {FileEntry[]} entries
  * @param {ImportReport} report
  */
-async function commitBatch(store, hold, entries, report) {
+async function commitBatch(store, hold, pending, entries, report) {
   await store.files.flush();
   await store.queue(async () => {
     const change = new Change(store);
     const draft = change.edit(await store.heldListing(hold));
-    for (const entry of entries) change.addFile(draft, entry, hold.id);
+    for (const entry of entries) draft.add(entry);
+    change.claimBlobs(pending, entries);
     const missing = report.total - report.imported - entries.length;
     change.writes.set(JOB_PREFIX + report.id, missing ? toJson({ missing }) : null);
     await change.commit();
@@ -148,7 +150,7 @@ export async function importFiles(store, folderId, sources, { signal, onProgress
       throwIfCancelled(signal);
       store.tree.pathTo(folderId);
       let free = await store.files.freeSpace();
-      await withPendingBlobs(store, folderId, plans.flatMap(blobsOf), async () => {
+      await withPendingBlobs(store, folderId, plans.flatMap(blobsOf), async (pending) => {
         await forEachLimited(plans, FILES_AT_ONCE, (planned) =>
           track(planned.source.size, async (onBytes) => {
             throwIfCancelled(signal);
@@ -158,7 +160,7 @@ export async function importFiles(store, folderId, sources, { signal, onProgress
           }).catch((error) => errors.set(planned, error)),
         );
         const entries = plans.flatMap((planned) => stored.get(planned) ?? []);
-        if (entries.length) await commitBatch(store, hold, entries, report);
+        if (entries.length) await commitBatch(store, hold, pending, entries, report);
       });
     } catch (error) {
       for (const planned of plans) if (!errors.has(planned)) errors.set(planned, error);

@@ -1,10 +1,11 @@
 /** @import { Adapters, Bytes, Crypto, Entry, FolderEntry } from './types' */
+import { blobRow, blobsIn, rowValue } from './blobRows';
 import { fromBase64 } from './bytes';
 import { VaultError } from './errors';
 import { NameSet } from './names';
 import { openRecord, sealRecord } from './sealing';
 
-const PAGE_ENTRIES = 256;
+export const PAGE_ENTRIES = 256;
 
 /**
  * `body` and `head` are kept whole, so that fields this version does not know are written back.
@@ -102,7 +103,8 @@ export class Draft {
   }
 
   /**
-   * Seals the pages that changed, each under a new id so that the head also notices a stale one.
+   * Seals the pages that changed, each under a new id so that the head also notices a stale one. A page's
+   * row of live blobs is written with it, so the two cannot disagree.
    *
    * @param {Crypto} crypto
    * @param {Map<string, Bytes | null>} writes Receives the records to put and delete.
@@ -119,6 +121,7 @@ export class Draft {
       const id = crypto.randomId();
       pages.push({ id, body });
       writes.set(prefix + id, await sealRecord(crypto, cipher, prefix + id, body));
+      writes.set(blobRow('live', base.id, id), rowValue(blobsIn(body.entries)));
     };
 
     for (const page of base.pages) {
@@ -130,7 +133,7 @@ export class Draft {
       }
       const entries = old.flatMap((entry) => (replaced.has(entry.id) ? (replaced.get(entry.id) ?? []) : entry));
       entries.push(...waiting.splice(0, Math.max(0, PAGE_ENTRIES - entries.length)));
-      writes.set(prefix + page.id, null);
+      writes.set(prefix + page.id, null).set(blobRow('live', base.id, page.id), null);
       if (entries.length) await writePage({ ...page.body, entries });
     }
     while (waiting.length) await writePage({ entries: waiting.splice(0, PAGE_ENTRIES) });

@@ -1,8 +1,8 @@
-/** @import { ItemRef } from './types' */
+/** @import { Entry, ItemRef } from './types' */
 /** @import { Listing } from './listing' */
 /** @import { Session } from './session' */
 /** @import { Store } from './store' */
-import { blobsOf, sweep } from './blobRows';
+import { sweep } from './blobRows';
 import { Change } from './change';
 import { VaultError } from './errors';
 import { renewKeys } from './folderLocks';
@@ -104,7 +104,6 @@ export const move = (store, refs, folderId) =>
       change.edit(parent).remove(entry.id);
       if (entry.kind === 'file') {
         destination.add(entry);
-        change.moveBlobs(blobsOf(entry), ['live', parent.id], ['live', folderId]);
       } else {
         const renews = isUnderLock && entry.key;
         const key = renews ? await renewKeys(session, change, await session.enter(entry)) : entry.key;
@@ -126,10 +125,10 @@ export const remove = (store, refs) =>
     checkNotPrivate(refs);
     const nodes = await readSelection(session, refs);
     const change = new Change(store);
-    for (const { parent, entry } of nodes) {
-      change.edit(parent).remove(entry.id);
-      if (entry.kind === 'file') change.moveBlobs(blobsOf(entry), ['live', parent.id], ['dead', parent.id]);
-    }
+    /** @type {Map<Listing, Entry[]>} */
+    const byParent = new Map(nodes.map(({ parent }) => [parent, []]));
+    for (const { parent, entry } of nodes) byParent.get(parent)?.push(entry);
+    for (const [parent, entries] of byParent) change.dropEntries(parent, entries);
     for (const { entry, damaged } of flatten(nodes)) {
       if (entry.kind === 'file') continue;
       // Only the clear rows know what lay beneath a damaged listing.

@@ -194,10 +194,11 @@ export class TestVault {
   async audit(passwordsFor) {
     const all = await this.dump(passwordsFor);
     await this.vault.settled();
-    const rows = await this.adapters.records.keys('blob/');
-    expect(rows.filter((row) => !row.startsWith('blob/live/'))).toEqual([]);
-    expect(blobNames()).toEqual(rows.map((row) => row.split('/')[3]).sort());
-    expect(rows).toHaveLength(this.blobsRead);
+    const rows = await this.adapters.records.scan('blob/');
+    const listed = [...rows.values()].flatMap((names) => JSON.parse(Buffer.from(names)));
+    expect([...rows.keys()].filter((row) => !row.startsWith('blob/live/'))).toEqual([]);
+    expect(blobNames()).toEqual(listed.sort());
+    expect(listed).toHaveLength(this.blobsRead);
     return all;
   }
 }
