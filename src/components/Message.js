@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
   message: { flexGrow: 1, padding: 24, alignItems: 'center', justifyContent: 'center', gap: 6 },
   tight: { paddingVertical: 8 },
   title: { marginTop: 10 },
-  text: { maxWidth: 420 },
+  text: { width: '100%', maxWidth: 420 },
   actions: { marginTop: 14, minWidth: 240, gap: 10 },
   sideBySide: { marginTop: 6, flexDirection: 'row', justifyContent: 'center' },
 });

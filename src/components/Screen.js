@@ -9,9 +9,9 @@ import { GUTTER, useColors } from './theme';
  * A page, clear of the system's bars. It has a header if it has a title.
  *
  * @param {{ title?: string, subtitle?: string, onBack?: () => void, actions?: ReactNode, grouped?: boolean,
- *   children: ReactNode }} props
+ *   large?: boolean, children: ReactNode }} props
  */
-export function Screen({ title, subtitle, onBack, actions, grouped = false, children }) {
+export function Screen({ title, subtitle, onBack, actions, large = false, grouped = false, children }) {
   const colors = useColors();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const backgroundColor = grouped ? colors.grouped : colors.background;
@@ -26,7 +26,7 @@ export function Screen({ title, subtitle, onBack, actions, grouped = false, chil
         <View style={[styles.header, onBack && styles.withBack]}>
           {onBack && <IconButton label="Back" icon="chevron-left" onPress={onBack} />}
           <View style={styles.titles}>
-            <Text role="heading" variant={onBack ? 'heading' : 'title'} numberOfLines={1} ellipsizeMode="middle">
+            <Text role="heading" variant={large ? 'title' : 'heading'} numberOfLines={1} ellipsizeMode="middle">
               {title}
             </Text>
             {subtitle && (

@@ -106,6 +106,7 @@ export function BrowserPage({ route, navigation }) {
     : {
         title: isRoot ? ROOT_NAME : (path.at(-1)?.name ?? ''),
         subtitle: total && (isShort && !isRoot ? `${total} · ${formatPath(path)}` : total),
+        large: isRoot,
         onBack: isRoot ? undefined : navigation.goBack,
         actions: (
           <>

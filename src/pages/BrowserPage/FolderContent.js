@@ -29,7 +29,7 @@ export function FolderContent({ view, selected, handlers, onImport }) {
         {items.map((item) => (
           <ItemCell key={item.id} item={item} checked={selected?.has(item.id)} handlers={handlers} />
         ))}
-        <Message icon="folder-open" title="No files yet" text="What you import is encrypted and stays on this device.">
+        <Message icon="folder-open" title="No files yet" text="Imports are encrypted on this device.">
           <Button label="Import from library" icon="images" onPress={() => onImport('library')} />
           <Button label="Import files" icon="file-plus" look="soft" onPress={() => onImport('files')} />
         </Message>

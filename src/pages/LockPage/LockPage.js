@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
   prompt: { width: 296, alignItems: 'center', gap: 16 },
   dots: { flexDirection: 'row', gap: 14 },
   dot: { width: 14, height: 14, borderRadius: 7, borderWidth: 1.5 },
-  words: { minHeight: 48, gap: 4 },
+  words: { alignSelf: 'stretch', minHeight: 48, gap: 4 },
 });
