@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { watchPresence } from '../platform/presence';
 import { Emblem } from './Emblem';
@@ -15,16 +15,16 @@ export function Cover({ children }) {
   const { autoLock } = useVault();
   const colors = useColors();
   const [isCovered, setIsCovered] = useState(false);
-  useEffect(
-    () =>
-      watchPresence((presence) => {
-        if (presence === 'background') autoLock.left();
-        // Before the cover lifts, so that an overdue lock comes first.
-        if (presence === 'active') autoLock.returned();
-        setIsCovered(presence !== 'active');
-      }),
-    [autoLock],
-  );
+  useLayoutEffect(() => {
+    // Android can rebuild the screens around a living vault, and report the return before they listen.
+    autoLock.returned();
+    return watchPresence((presence) => {
+      if (presence === 'background') autoLock.left();
+      // Before the cover lifts, so that an overdue lock comes first.
+      if (presence === 'active') autoLock.returned();
+      setIsCovered(presence !== 'active');
+    });
+  }, [autoLock]);
 
   return (
     <>

@@ -25,15 +25,16 @@ export function useStatus(select) {
 export function VaultProvider({ vault, children }) {
   useEffect(() => {
     let wipedAt = -1;
-    const unsubscribe = vault.subscribe(() => {
+    function wipeOnce() {
       const { phase, failure, epoch } = vault.getStatus();
       // Until this tab owns the vault, the plaintext is another's.
       if (epoch === wipedAt || phase === 'starting' || (phase === 'failed' && hasCode(failure, 'other-tab'))) return;
       wipedAt = epoch;
       wipePlaintext();
-    });
+    }
+    wipeOnce();
     vault.start();
-    return unsubscribe;
+    return vault.subscribe(wipeOnce);
   }, [vault]);
 
   return <VaultContext value={vault}>{children}</VaultContext>;

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { pickDestination } from '../platform/destination';
 import { makePlainCopy } from '../platform/plainCopies';
 import { hasShareSheet, share } from '../platform/share';
-import { hasCode, toVaultError, VaultError } from '../vault/errors';
+import { aboutFile, hasCode, VaultError } from '../vault/errors';
 import { trackProgress } from '../vault/progress';
 import { useActivityBoard } from './ActivityProvider';
 import { useDialogs } from './dialogs/DialogProvider';
@@ -42,8 +42,7 @@ export function useSendOut() {
             copies.push(copy);
           } catch (error) {
             for (const copy of copies) copy.release();
-            const { code, details } = toVaultError(error);
-            throw new VaultError(code, { ...details, name: file.name });
+            throw aboutFile(error, file.name);
           }
         }
         return copies;

@@ -108,6 +108,7 @@ export class Change {
     } catch (error) {
       // It may have taken effect all the same, so nothing in memory can be trusted.
       store.session?.listings.clear();
+      for (const [id, draft] of this.drafts) if (draft.key !== draft.base.key) store.session?.forget(id);
       store.tree = new Tree(await store.records.scan(FOLDER_PREFIX));
       store.changed();
       throw error;

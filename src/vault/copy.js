@@ -5,7 +5,7 @@
 import { blobsOf, newBlob, withPendingBlobs } from './blobRows';
 import { Change } from './change';
 import { forEachLimited, withAnySignal } from './concurrency';
-import { hasCode, throwIfCancelled, toVaultError, VaultError } from './errors';
+import { aboutFile, hasCode, throwIfCancelled, VaultError } from './errors';
 import { FILES_AT_ONCE } from './importFiles';
 import { trackProgress } from './progress';
 import { filesIn, flatten, readSelection, totalSize } from './selection';
@@ -30,8 +30,7 @@ async function copyBlobs({ files }, file, twin, options) {
   try {
     await files.transfer({ ...file.content, size: file.size }, twin.content, options);
   } catch (error) {
-    const { code, details } = toVaultError(error);
-    throw new VaultError(code, { ...details, name: file.name });
+    throw aboutFile(error, file.name);
   }
   if (!file.thumbnail || !twin.thumbnail) return;
   await files.transfer(file.thumbnail, twin.thumbnail).catch((error) => {

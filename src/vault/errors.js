@@ -44,6 +44,17 @@ export function toVaultError(error, code = 'device') {
   return new VaultError(FULL_DISK.test(`${name} ${message}`) ? 'no-space' : code, { reason: message });
 }
 
+/**
+ * Says which of a job's files an error is about.
+ *
+ * @param {unknown} error
+ * @param {string} name
+ */
+export function aboutFile(error, name) {
+  const { code, details } = toVaultError(error);
+  return new VaultError(code, { ...details, name });
+}
+
 /** @param {{ aborted: boolean }} [signal] */
 export function throwIfCancelled(signal) {
   if (signal?.aborted) throw new VaultError('cancelled');

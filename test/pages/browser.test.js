@@ -18,6 +18,17 @@ import { failsWith, photo, TestVault } from '../support/TestVault';
 let app;
 beforeEach(async () => (app = await TestVault.create()));
 
+async function importIntoLockedFolder() {
+  await app.add('Safe/');
+  await app.lockFolder('Safe', 'secret');
+  await show(app);
+  await press(/^Safe/);
+  await fill({ Password: 'secret' });
+  await press('OK');
+  await control('heading', 'Safe');
+  await press('Import files');
+}
+
 test('a full import ends with the note on originals, and what the picker held back', async () => {
   phone.choose = async () => [ownFile('IMG_1.jpg', photo('one'))];
   await show(app);
@@ -51,16 +62,9 @@ test('denied access to photos is explained, with a way to the system’s setting
 });
 
 test('files picked after the lock fired arrive once, after the pass key and their folder’s password', async () => {
-  await app.add('Safe/');
-  await app.lockFolder('Safe', 'secret');
   let finishPicking;
   phone.choose = () => new Promise((resolve) => (finishPicking = resolve));
-  await show(app);
-  await press(/^Safe/);
-  await fill({ Password: 'secret' });
-  await press('OK');
-  await control('heading', 'Safe');
-  await press('Import files');
+  await importIntoLockedFolder();
 
   await setAppState('background');
   expect(app.status.phase).toBe('unlocked');
@@ -78,16 +82,9 @@ test('files picked after the lock fired arrive once, after the pass key and thei
 });
 
 test('the names of files that failed to reach a locked folder show only inside it', async () => {
-  await app.add('Safe/');
-  await app.lockFolder('Safe', 'secret');
   phone.choose = async () => [ownFile('scan.pdf')];
   phone.freeSpace = 0;
-  await show(app);
-  await press(/^Safe/);
-  await fill({ Password: 'secret' });
-  await press('OK');
-  await control('heading', 'Safe');
-  await press('Import files');
+  await importIntoLockedFolder();
   await sees('scan.pdf');
   await press('Back');
   await sees(/Open the locked folder to see which/);

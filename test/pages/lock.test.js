@@ -1,4 +1,8 @@
+import { readdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { createAdapters } from '../../src/platform/adapters';
+import { createVault } from '../../src/vault/createVault';
 import { phone } from '../standIns/phone';
 import { control, fill, press, sees, setAppState, show, tap, until } from '../support/phoneApp';
 import { TestVault } from '../support/TestVault';
@@ -27,6 +31,24 @@ test('a vault that cannot be opened says why and offers no set-up', async () => 
   await show(app);
   await sees(/The device secret that protects this vault is missing/);
   expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+});
+
+test('a launch wipes the plaintext that a kill left behind', async () => {
+  await TestVault.create();
+  phone.restart();
+  writeFileSync(join(phone.cache, 'picked.jpg'), 'plaintext');
+  await show({ vault: createVault(createAdapters()) });
+  await sees('Enter your pass key');
+  await until(() => expect(readdirSync(phone.cache)).toEqual([]));
+});
+
+test('screens that Android rebuilds after the delay has passed start locked', async () => {
+  const app = await TestVault.create();
+  await app.vault.updateSettings({ autoLockSeconds: 60 });
+  app.vault.autoLock.left();
+  app.clock.wall += 61_000;
+  await show(app, 'android');
+  expect(await sees('Enter your pass key')).toBeOnTheScreen();
 });
 
 test('the switcher gets a cover, leaving locks and closes a prompt, and a hardware keyboard unlocks', async () => {
