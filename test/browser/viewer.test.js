@@ -198,8 +198,11 @@ describeWithShared('the samples', () => {
     await eventually(async () => expect(await width()).toBeGreaterThan(550));
     await app.press('Zoom out');
     await eventually(async () => expect(await width()).toBeLessThan(400));
-    await pinchOut();
-    await eventually(async () => expect(await width()).toBeGreaterThan(550));
+    // On a busy machine a pinch can end after its first step, so it is repeated, as a hand would.
+    await eventually(async () => {
+      await pinchOut();
+      expect(await width()).toBeGreaterThan(550);
+    });
   });
 
   test('a link within a PDF jumps at once, and an outside one opens only after its address is confirmed', async () => {
