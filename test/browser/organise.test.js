@@ -75,6 +75,7 @@ test('a selection is copied, moved into a locked folder, and deleted with its co
   await app.sees(/This deletes 4 files and 2 folders/);
   await app.press('Cancel', 'Delete');
   await app.answer({ Password: 'secret' });
+  await app.heading('Delete 3 items?');
   await app.press('Delete');
   await app.sees('No files yet');
   await eventually(async () => expect(await app.hashDirectory('blobs')).toEqual({}));

@@ -32,14 +32,20 @@ export function useItemActions(navigation, onDeleted) {
   const act = useAction();
   const { withPasswords } = prompts;
 
-  const shutOpened = () => vault.visit().catch(ignore);
+  // Not awaited: the vault's queue puts it before the next action, and a tap meanwhile must not be dropped.
+  const shutOpened = () => void vault.visit().catch(ignore);
 
   /** @type {typeof act} For an action that ends on this screen: what it opened shuts behind it. */
   const actHere = (title, action) => act(title, () => action().finally(shutOpened));
 
   /** @type {(title: string, check: () => Promise<unknown>, go: () => void) => Promise<void>} */
   const leaveAfter = (title, check, go) =>
-    act(title, () => withPasswords(check).then(go, (error) => shutOpened().then(() => Promise.reject(error))));
+    act(title, () =>
+      withPasswords(check).then(go, (error) => {
+        shutOpened();
+        throw error;
+      }),
+    );
 
   /** @type {(operation: 'copy' | 'move', items: Item[]) => Promise<void>} */
   const place = (operation, items) =>
