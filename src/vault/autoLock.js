@@ -1,4 +1,5 @@
 /** @import { Clock } from './types' */
+import { ignore } from './errors';
 
 const LONGEST_ERRAND = 5 * 60_000;
 // Android delivers a picker's result just before it reports the app as active again.
@@ -19,7 +20,7 @@ export function createAutoLock(clock, delay, lock) {
   /** @type {Moment | null} When the open picker or sheet was opened. */
   let errand = null;
   const moment = () => ({ now: clock.now(), ticks: clock.ticks() });
-  let cancelTimer = () => {};
+  let cancelTimer = ignore;
 
   /**
    * Ticks pause in sleep and the wall clock can be set back, so the longer reading counts, and a clock that

@@ -7,7 +7,7 @@ import { newKey } from './sealing';
 // Every blob is named in one clear row, whose key gives its state and folder. Blobs that change together
 // share a row, since a record for each made a large move or delete take seconds.
 
-/** @typedef {{ row: string, names: Set<string> }} Pending Blobs that a job may write, and has not committed. */
+/** @typedef {{ row: string, names: string[] }} Pending Blobs that a job may write, and has not committed. */
 
 /**
  * @param {'pending' | 'live' | 'dead'} state
@@ -79,7 +79,7 @@ export async function withPendingBlobs(store, folderId, names, task) {
   const row = blobRow('pending', folderId, store.crypto.randomId());
   try {
     await store.queue(() => store.records.commit(new Map([[row, rowValue(names)]])));
-    return await task({ row, names: new Set(names) });
+    return await task({ row, names });
   } finally {
     await store
       .queue(() => store.records.scan(row))

@@ -58,7 +58,7 @@ export class Change {
    */
   claimBlobs({ row, names }, files) {
     const claimed = new Set(blobsIn(files));
-    this.writes.set(row, rowValue([...names].filter((name) => !claimed.has(name))));
+    this.writes.set(row, rowValue(names.filter((name) => !claimed.has(name))));
   }
 
   /**

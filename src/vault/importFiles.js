@@ -148,6 +148,7 @@ export async function importFiles(store, folderId, sources, { signal, onProgress
     const errors = new Map();
     try {
       throwIfCancelled(signal);
+      // Throws if the folder has been deleted, before anything is encrypted for it.
       store.tree.pathTo(folderId);
       let free = await store.files.freeSpace();
       await withPendingBlobs(store, folderId, plans.flatMap(blobsOf), async (pending) => {

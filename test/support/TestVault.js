@@ -9,7 +9,7 @@ import { fileUri } from '../standIns/uris';
 export const PASS_KEY = '1234';
 
 /** Time moves only when a test says so. */
-export class TestClock {
+class TestClock {
   wall = Date.UTC(2026, 0, 1);
   elapsed = 0;
   timers = new Set();

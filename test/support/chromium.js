@@ -4,7 +4,7 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { chromium } from 'playwright-core';
 
-export function findChromium() {
+function findChromium() {
   const names = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome.exe'];
   const onPath = process.env.PATH.split(delimiter).flatMap((directory) => names.map((name) => join(directory, name)));
   const found = [process.env.CHROMIUM ?? '', ...onPath].find((path) => existsSync(path));
@@ -24,8 +24,7 @@ export async function serveApp() {
   return { url: /http\S+/.exec(line)[0], stop: () => server.kill() };
 }
 
-export const PORTRAIT = { width: 390, height: 844 };
-export const LANDSCAPE = { width: 844, height: 390 };
+const PORTRAIT = { width: 390, height: 844 };
 
 /** A browser whose storage lies in `profile`, and so outlives it. */
 export const launchChromium = (profile, options = {}) =>

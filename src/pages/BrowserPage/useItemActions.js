@@ -38,7 +38,7 @@ export function useItemActions(navigation, onDeleted) {
   /** @type {typeof act} For an action that ends on this screen: what it opened shuts behind it. */
   const actHere = (title, action) => act(title, () => action().finally(shutOpened));
 
-  /** @type {(title: string, check: () => Promise<unknown>, go: () => void) => Promise<void>} */
+  /** @type {<T>(title: string, check: () => Promise<T>, go: (checked: T) => void) => Promise<void>} */
   const leaveAfter = (title, check, go) =>
     act(title, () =>
       withPasswords(check).then(go, (error) => {
@@ -51,7 +51,7 @@ export function useItemActions(navigation, onDeleted) {
   const place = (operation, items) =>
     leaveAfter(
       `Cannot ${operation}`,
-      () => (operation === 'copy' ? vault.survey(items) : vault.checkMovable(items)),
+      async () => void (await (operation === 'copy' ? vault.survey(items) : vault.checkMovable(items))),
       () => {
         const refs = items.map(({ id, parentId }) => ({ id, parentId }));
         navigation.navigate('FolderPicker', { operation, refs, what: nameItems(items) });
@@ -68,12 +68,10 @@ export function useItemActions(navigation, onDeleted) {
      * @param {string} folderId
      */
     enter(folderId) {
-      /** @type {Crumb[]} */
-      let path = [];
       return leaveAfter(
         'Cannot open the folder',
-        async () => ({ path } = await vault.list(folderId)),
-        () => {
+        () => vault.list(folderId),
+        ({ path }) => {
           const [root, ...deeper] = navigation.getState().routes;
           const routeFor = (/** @type {Crumb} */ { id }) =>
             deeper.find(({ params }) => Object(params).folderId === id) ?? {
